@@ -1,3 +1,4 @@
+export * from "./arrangement";
 export * from "./constants";
 export * from "./frames";
 export * from "./handshakeMessages";
