@@ -14,4 +14,12 @@ export const MAX_FRAME_BYTES_TO_APP = 8 * 1024 * 1024;
 export const MIN_TRIAL_TIMEOUT_MS = 1000;
 export const MAX_TRIAL_TIMEOUT_MS = 60_000;
 
-export const CLOSE_CODE = { normal: 1000, frameTooLarge: 1009, malformed: 4400, unauthorized: 4401 } as const;
+export const CLOSE_CODE = {
+    normal: 1000,
+    goingAway: 1001,
+    policyViolation: 1008,
+    frameTooLarge: 1009,
+    internalError: 1011,
+    malformed: 4400,
+    unauthorized: 4401,
+} as const;

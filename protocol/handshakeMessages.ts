@@ -22,6 +22,9 @@ export const pairRequestSchema = z.object({
     keyShare: keyShareSchema,
 });
 
+/** The app's answer to `hello`. */
+export const openingMessageSchema = z.discriminatedUnion("type", [authenticateSchema, pairRequestSchema]);
+
 export const pairResponseSchema = z.object({ type: z.literal("pairResponse"), keyShare: keyShareSchema });
 
 export const pairConfirmSchema = z.object({ type: z.literal("pairConfirm"), confirmationTag: confirmationTagSchema });
