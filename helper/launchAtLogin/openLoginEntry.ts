@@ -7,9 +7,9 @@ export async function openLoginEntry(): Promise<LoginEntry> {
     switch (process.platform) {
         case "win32": {
             const { createRunKey } = await import("./runKey");
-            const { createUserRegistry } = await import("./userRegistry");
+            const { openRegistry } = await import("../backends/windows/registry");
             const dataDirectory = process.env.LOCALAPPDATA || path.join(homedir(), "AppData", "Local");
-            return createRunKey(path.join(dataDirectory, "rezmote", "Login"), createUserRegistry());
+            return createRunKey(path.join(dataDirectory, "rezmote", "Login"), openRegistry("HKEY_CURRENT_USER"));
         }
         case "darwin": {
             const { createLaunchAgent } = await import("./launchAgent");

@@ -1,9 +1,9 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
+import type { Registry } from "../backends/windows/registry";
 import { readEntryFile, writeEntryFile } from "./entryFile";
 import { LaunchAtLoginError, type LoginEntry } from "./loginEntry";
-import type { UserRegistry } from "./userRegistry";
 
 export const RUN_KEY = "Software\\Microsoft\\Windows\\CurrentVersion\\Run";
 /** Task Manager and Settings record here which Run values the user has disabled. */
@@ -24,7 +24,7 @@ require("node:child_process")
  * The Run value starts a launcher script in `launcherDirectory`, not the command itself: node.exe would keep a console
  * window open, and the command's arguments can exceed the value's length limit.
  */
-export function createRunKey(launcherDirectory: string, registry: UserRegistry): LoginEntry {
+export function createRunKey(launcherDirectory: string, registry: Registry): LoginEntry {
     const launcherPath = path.join(launcherDirectory, "launch.cjs");
     const commandPath = path.join(launcherDirectory, "command.json");
     return {

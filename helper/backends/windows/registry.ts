@@ -1,8 +1,7 @@
 import koffi from "koffi";
-import { promisify } from "node:util";
 
-/** Values under HKEY_CURRENT_USER. */
-export interface UserRegistry {
+/** Values under one root key. */
+export interface Registry {
     /** Returns the value's bytes, or `undefined` if the key or the value does not exist. */
     readValue(keyPath: string, valueName: string): Promise<Buffer | undefined>;
     writeString(keyPath: string, valueName: string, value: string): Promise<void>;
@@ -10,16 +9,17 @@ export interface UserRegistry {
     deleteValue(keyPath: string, valueName: string): Promise<void>;
 }
 
-/** 0x80000001, sign-extended to the size of a pointer. */
-const HKEY_CURRENT_USER = -0x7fffffff;
+/** `| 0` makes each handle negative, so that it is sign-extended to the size of a pointer. */
+const ROOT_KEYS = { HKEY_CURRENT_USER: 0x80000001 | 0, HKEY_LOCAL_MACHINE: 0x80000002 | 0 };
 const REG_SZ = 1;
 const RRF_RT_ANY = 0xffff;
 const ERROR_SUCCESS = 0;
 const ERROR_FILE_NOT_FOUND = 2;
-const MAX_VALUE_BYTES = 4096;
+/** The size of the largest EDID. */
+const MAX_VALUE_BYTES = 32768;
 
-/** Calls advapi32, because `reg.exe` prints in the console's code page and reports a missing value as any other error. */
-export function createUserRegistry(): UserRegistry {
+/** Calls advapi32, because `reg.exe` prints in the console's code page and has one exit code for every error. */
+export function openRegistry(rootKeyName: keyof typeof ROOT_KEYS): Registry {
     const advapi32 = koffi.load("advapi32.dll");
 
     /** The bound function runs off the event loop and resolves to whether the value exists. */
@@ -30,12 +30,13 @@ export function createUserRegistry(): UserRegistry {
             "str16",
             ...parameterTypes,
         ]);
-        const callFunction: (...values: unknown[]) => Promise<unknown> = promisify(nativeFunction.async);
-        return async (...values) => {
-            const status = await callFunction(HKEY_CURRENT_USER, ...values);
-            if (status === ERROR_SUCCESS || status === ERROR_FILE_NOT_FOUND) return status === ERROR_SUCCESS;
-            throw new Error(`${name} failed with Windows error ${String(status)}`);
-        };
+        return (...values) =>
+            new Promise((resolve, reject) => {
+                nativeFunction.async(ROOT_KEYS[rootKeyName], ...values, (error: Error | null, status: number) => {
+                    if (status === ERROR_SUCCESS || status === ERROR_FILE_NOT_FOUND) resolve(status === ERROR_SUCCESS);
+                    else reject(error ?? new Error(`${name} failed with Windows error ${status}`));
+                });
+            });
     }
 
     const getValue = bindFunction("RegGetValueW", ["uint32", "void *", "void *", "void *"]);
