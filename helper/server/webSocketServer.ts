@@ -25,6 +25,7 @@ export interface ServerOptions {
 }
 
 export interface RunningServer {
+    address: string;
     port: number;
     close(): Promise<void>;
 }
@@ -102,8 +103,10 @@ export async function startWebSocketServer(options: ServerOptions): Promise<Runn
     await once(server.listen({ host: options.host, port: options.port }), "listening");
     server.on("error", (error) => options.reportError("Could not accept a connection", error));
 
+    const { address, port } = server.address() as AddressInfo;
     return {
-        port: (server.address() as AddressInfo).port,
+        address,
+        port,
         async close() {
             const closed = once(server.close(), "close");
             for (const socket of webSocketsBySocket.keys()) dropSocket(socket, CLOSE_CODE.goingAway);
