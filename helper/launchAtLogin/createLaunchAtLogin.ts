@@ -1,20 +1,21 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { getErrorCode, getErrorMessage } from "../errors";
 import { type LaunchCommand, LaunchAtLoginError, type LoginEntry } from "./loginEntry";
 import { openLoginEntry } from "./openLoginEntry";
 
+/** Both methods reject with a message for the user. */
 export interface LaunchAtLogin {
-    /** Whether the next login starts the helper. An unreadable entry starts nothing, so this never rejects. */
+    /** Whether the next login starts the helper. */
     isEnabled(): Promise<boolean>;
-    /** Rejects with a message for the user. */
     setEnabled(value: boolean): Promise<void>;
 }
 
-const READ_ONLY_REASON = "the computer does not allow changes to its startup items";
+const NO_ACCESS_REASON = "the computer does not allow access to its startup items";
 const REASONS_BY_ERROR_CODE: Record<string, string> = {
-    EACCES: READ_ONLY_REASON,
-    EPERM: READ_ONLY_REASON,
-    EROFS: READ_ONLY_REASON,
+    EACCES: NO_ACCESS_REASON,
+    EPERM: NO_ACCESS_REASON,
+    EROFS: NO_ACCESS_REASON,
     ENOSPC: "the computer's disk is full",
 };
 
@@ -24,36 +25,28 @@ function isRunnable(commandLine: string[]): boolean {
     return executableAndScript.filter((argument) => path.isAbsolute(argument)).every(existsSync);
 }
 
-function toLaunchAtLoginError(error: NodeJS.ErrnoException, value: boolean): LaunchAtLoginError {
-    if (error instanceof LaunchAtLoginError) return error;
-    const reason = REASONS_BY_ERROR_CODE[error.code ?? ""] ?? error.message;
-    return new LaunchAtLoginError(`Could not turn ${value ? "on" : "off"} start at login: ${reason}`, { cause: error });
-}
-
 export function createLaunchAtLogin(
     command: LaunchCommand,
     openEntry: () => Promise<LoginEntry> = openLoginEntry,
 ): LaunchAtLogin {
-    let lastOperation: Promise<unknown> = Promise.resolve();
-
-    /** Runs operations in order: an entry can take several writes, and two phones can toggle it at once. */
-    function enqueueOperation<Result>(operation: (entry: LoginEntry) => Promise<Result>): Promise<Result> {
-        const result = lastOperation.then(openEntry).then(operation);
-        lastOperation = result.catch(() => undefined);
-        return result;
+    async function accessEntry<Result>(verb: string, access: (entry: LoginEntry) => Promise<Result>): Promise<Result> {
+        try {
+            return await access(await openEntry());
+        } catch (error) {
+            if (error instanceof LaunchAtLoginError) throw error;
+            const reason = REASONS_BY_ERROR_CODE[getErrorCode(error) ?? ""] ?? getErrorMessage(error);
+            throw new LaunchAtLoginError(`Could not ${verb} start at login: ${reason}`, { cause: error });
+        }
     }
 
     return {
-        isEnabled: () =>
-            enqueueOperation((entry) => entry.readCommandLine()).then(
-                (commandLine) => commandLine !== undefined && isRunnable(commandLine),
-                () => false,
-            ),
+        async isEnabled() {
+            const commandLine = await accessEntry("check", (entry) => entry.readCommandLine());
+            return commandLine !== undefined && isRunnable(commandLine);
+        },
         setEnabled: (value) =>
-            enqueueOperation((entry) => (value ? entry.write(command) : entry.remove())).catch(
-                (error: NodeJS.ErrnoException) => {
-                    throw toLaunchAtLoginError(error, value);
-                },
-            ),
+            value
+                ? accessEntry("turn on", (entry) => entry.write(command))
+                : accessEntry("turn off", (entry) => entry.remove()),
     };
 }

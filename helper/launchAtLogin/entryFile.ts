@@ -1,13 +1,14 @@
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import writeFileAtomic from "write-file-atomic";
+import { getErrorCode } from "../errors";
 
 /** Returns `undefined` if the file does not exist. */
 export async function readEntryFile(filePath: string): Promise<string | undefined> {
     try {
         return await readFile(filePath, "utf8");
     } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined;
+        if (getErrorCode(error) === "ENOENT") return undefined;
         throw error;
     }
 }

@@ -1,10 +1,11 @@
+import { getErrorMessage } from "../../errors";
 import type { CallMessage, Procedures, ResultMessage } from "./messages";
 
 async function runProcedure(procedures: Procedures, { procedureName, argument }: CallMessage): Promise<ResultMessage> {
     try {
         return { ok: true, value: await procedures[procedureName]?.(argument as never) };
     } catch (error) {
-        return { ok: false, errorMessage: (error as Error).message };
+        return { ok: false, errorMessage: getErrorMessage(error) };
     }
 }
 
