@@ -1,0 +1,155 @@
+import type { AppMessage, ScreensMessage, Selection } from "@rezmote/protocol";
+
+import { RESPONSE_TIMEOUT_MS, TRIAL_TIMEOUT_MS } from "@/constants/timing";
+import { isSelectionCurrent } from "@/domain/selections";
+import { isComputerOnline } from "@/stores/connections";
+import type { Stores } from "@/stores/createStores";
+import { recordModeChange } from "@/stores/modePreferences";
+import { getRecords, setRecords, updateRecords } from "@/stores/recordStore";
+import type { ApplyRequest } from "@/stores/runtimeRecords";
+import { findCachedScreens, storeAppliedSelections } from "@/stores/screens";
+import type { CryptoPrimitives } from "@/types/adapters";
+
+import type { ConnectionManager } from "./connectionManager";
+import type { SwitchEvent } from "./switchEvents";
+import type { TrialService } from "./trialService";
+
+const DEFAULT_REFUSAL_TEXT = "The computer refused this mode";
+
+export type ApplyOptions = Pick<ApplyRequest, "computerId" | "kind" | "selections"> & { presetName?: string };
+
+export interface ApplyService {
+    /**
+     * Sends the request and returns its id, under which `applyRequests` tracks it. Returns null, and sends nothing,
+     * if the computer is not online or one of the screens has a pending request.
+     */
+    apply(options: ApplyOptions): string | null;
+}
+
+/** A request that the helper has not answered. It outlives its timeout, because a late result still counts. */
+interface OpenRequest {
+    request: ApplyRequest;
+    timer: ReturnType<typeof setTimeout>;
+    hasTimedOut: boolean;
+    /** The connection that carried the request has closed, so only a `screens` message can confirm it. */
+    isResultLost: boolean;
+}
+
+export function includesAnyScreen(request: ApplyRequest, computerId: string, selections: Selection[]): boolean {
+    return (
+        request.computerId === computerId &&
+        request.selections.some(({ screenId }) => selections.some((selection) => selection.screenId === screenId))
+    );
+}
+
+function createMessage({ requestId, kind, selections }: ApplyRequest): AppMessage {
+    const [selection] = selections;
+    if (!selection || selections.length > 1) return { type: "applyModes", requestId, selections };
+    if (kind === "trial") return { type: "startTrial", requestId, ...selection, timeoutMs: TRIAL_TIMEOUT_MS };
+    return { type: "apply", requestId, ...selection };
+}
+
+export function createApplyService(
+    stores: Stores,
+    crypto: CryptoPrimitives,
+    connections: ConnectionManager,
+    trials: TrialService,
+    emitEvent: (event: SwitchEvent) => void,
+): ApplyService {
+    const openRequests = new Map<string, OpenRequest>();
+
+    function settleRequest(request: ApplyRequest, state: ApplyRequest["state"], errorText: string | null = null): void {
+        updateRecords(stores.applyRequests, ({ requestId }) => requestId === request.requestId, { state, errorText });
+        emitEvent({ type: "requestSettled", request: { ...request, state, errorText } });
+    }
+
+    function closeRequest({ request, timer }: OpenRequest): void {
+        clearTimeout(timer);
+        openRequests.delete(request.requestId);
+    }
+
+    function confirmRequest(request: ApplyRequest): void {
+        const { computerId, requestId, kind } = request;
+        for (const { screenId, modeId } of request.selections) {
+            const previousModeId = request.previousSelections.find((other) => other.screenId === screenId)?.modeId;
+            if (!previousModeId) continue;
+            const modeKey = { computerId, screenId, modeId };
+            if (kind === "trial") trials.trackTrial({ ...modeKey, requestId, previousModeId }, TRIAL_TIMEOUT_MS);
+            else recordModeChange(stores, modeKey, kind === "undo" ? null : previousModeId);
+        }
+        settleRequest(request, "applied");
+    }
+
+    function handleResult(open: OpenRequest, isApplied: boolean, errorText: string | undefined): void {
+        const { request } = open;
+        closeRequest(open);
+        if (!isApplied) return settleRequest(request, "refused", errorText || DEFAULT_REFUSAL_TEXT);
+        storeAppliedSelections(stores, request.computerId, request.selections);
+        confirmRequest(request);
+    }
+
+    function resolveLostResult(open: OpenRequest, { screens, trial }: ScreensMessage): void {
+        const { request } = open;
+        const isApplied =
+            request.kind === "trial"
+                ? trial?.requestId === request.requestId
+                : request.selections.every((selection) => isSelectionCurrent(screens, selection));
+        if (isApplied || open.hasTimedOut) closeRequest(open);
+        if (isApplied) confirmRequest(request);
+    }
+
+    function handleTimeout(open: OpenRequest): void {
+        open.hasTimedOut = true;
+        settleRequest(open.request, "timedOut");
+        void connections.send(open.request.computerId, { type: "getScreens" });
+    }
+
+    connections.subscribe((event) => {
+        for (const open of openRequests.values()) {
+            if (open.request.computerId !== event.computerId) continue;
+            if (event.type === "disconnected") open.isResultLost = true;
+            if (event.type !== "message") continue;
+            const { message } = event;
+            if (message.type === "screens" && open.isResultLost) resolveLostResult(open, message);
+            if (!("requestId" in message) || message.requestId !== open.request.requestId) continue;
+            if (message.type === "applyResult") handleResult(open, message.ok, message.error);
+            if (message.type === "unsupportedMessage") handleResult(open, false, "Update the helper to use this");
+        }
+    });
+
+    return {
+        apply({ computerId, kind, selections, presetName }) {
+            const requests = getRecords(stores.applyRequests);
+            const overlappingRequests = requests.filter((other) => includesAnyScreen(other, computerId, selections));
+            if (!isComputerOnline(stores, computerId)) return null;
+            if (overlappingRequests.some(({ state }) => state === "pending")) return null;
+
+            const previousSelections = (findCachedScreens(stores, computerId)?.screens ?? [])
+                .filter((screen) =>
+                    selections.some(
+                        ({ screenId, modeId }) => screenId === screen.id && modeId !== screen.currentModeId,
+                    ),
+                )
+                .map((screen) => ({ screenId: screen.id, modeId: screen.currentModeId }));
+            const request: ApplyRequest = {
+                requestId: crypto.createUuid(),
+                computerId,
+                kind,
+                selections: selections.map(({ screenId, modeId }) => ({ screenId, modeId })),
+                previousSelections,
+                presetName: presetName ?? null,
+                state: "pending",
+                errorText: null,
+            };
+            const timer = setTimeout(() => handleTimeout(open), RESPONSE_TIMEOUT_MS);
+            const open: OpenRequest = { request, timer, hasTimedOut: false, isResultLost: false };
+            openRequests.set(request.requestId, open);
+            void connections.send(computerId, createMessage(request));
+            setRecords(stores.applyRequests, [
+                ...requests.filter((other) => !overlappingRequests.includes(other)),
+                request,
+            ]);
+            return request.requestId;
+        },
+    };
+}
