@@ -41,12 +41,21 @@ function findMinimum<Item>(items: Item[], getCost: (item: Item) => number): Item
     return items.reduce((best, item) => (getCost(item) < getCost(best) ? item : best));
 }
 
-/** The start coordinate that keeps the gap to `neighbour`, or the offset from it where the projections overlap. */
-function followNeighbour({ before, after }: Placement, neighbour: Placement, axis: Axis): number {
-    const gap = getGap(before, neighbour.before, axis);
-    const offset = before[axis.start] - neighbour.before[axis.start];
-    if (gap < 0) return neighbour.after[axis.start] + offset;
-    return offset > 0 ? getEnd(neighbour.after, axis) + gap : neighbour.after[axis.start] - gap - after[axis.length];
+/** The start coordinate that keeps the gap, or the overlap, between the facing edges of the two rectangles. */
+function followEdge({ before, after }: Placement, neighbour: Placement, axis: Axis): number {
+    const neighbourStart = neighbour.after[axis.start];
+    if (before[axis.start] >= neighbour.before[axis.start]) {
+        const gap = before[axis.start] - getEnd(neighbour.before, axis);
+        return Math.max(neighbourStart, getEnd(neighbour.after, axis) + gap);
+    }
+    const gap = neighbour.before[axis.start] - getEnd(before, axis);
+    return Math.min(neighbourStart, neighbourStart - gap - after[axis.length]);
+}
+
+/** The start coordinate that keeps the offset from `neighbour`, or the gap where the projections do not overlap. */
+function followOffset(item: Placement, neighbour: Placement, axis: Axis): number {
+    if (getGap(item.before, neighbour.before, axis) >= 0) return followEdge(item, neighbour, axis);
+    return neighbour.after[axis.start] + item.before[axis.start] - neighbour.before[axis.start];
 }
 
 /** Moves `rectangle` along `axis` until it overlaps no obstacle. It then shares an edge with the last one passed. */
@@ -66,7 +75,7 @@ function listCandidates(
     const isStacked =
         getGap(item.before, neighbour.before, VERTICAL) > getGap(item.before, neighbour.before, HORIZONTAL);
     const [axis, crossAxis] = isStacked ? [VERTICAL, HORIZONTAL] : [HORIZONTAL, VERTICAL];
-    const start = followNeighbour(item, neighbour, axis);
+    const start = followEdge(item, neighbour, axis);
     const isForward = item.before[axis.start] >= neighbour.before[axis.start];
     const obstacles = placed.filter(({ before }) => getDistance(item.before, before) >= 0).map(({ after }) => after);
 
@@ -81,7 +90,7 @@ function listCandidates(
                   getEnd(neighbour.after, crossAxis) - item.after[crossAxis.length],
               )
             : neighbour.after[crossAxis.start];
-    const followedStart = followNeighbour(item, neighbour, crossAxis);
+    const followedStart = followOffset(item, neighbour, crossAxis);
 
     return [...alignedStarts, followedStart, fallbackStart].map((crossStart) => {
         const ideal = { ...item.after, [axis.start]: start, [crossAxis.start]: crossStart };

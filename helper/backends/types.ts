@@ -81,6 +81,8 @@ export interface DisplayBackend {
      * connection was lost. The controller polls a backend that omits this method.
      */
     setChangeListener?(listener: () => void): void;
+    /** True while the running version of the system sends no events, although the backend accepts a listener. */
+    requiresPolling?(): boolean;
     /** Releases connections and child processes. Called on close and after a call has timed out. */
     disconnect(): void;
 }
