@@ -21,7 +21,8 @@ const { outputFiles } = await build({
     platform: "node",
     target: "node20",
     format: "cjs",
-    external: ["koffi"],
+    // koffi is native. The others serve one system or option, and cost memory on every other if they are bundled.
+    external: ["koffi", "x11", "dbus-native", "plist", "@homebridge/ciao"],
     // V8 keeps the source text in memory.
     minify: true,
     write: false,
