@@ -1,0 +1,22 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+// Expo's dev server calls `Promise.withResolvers`, which Node 20 lacks.
+Promise.withResolvers ??= () => {
+    const resolvers = {};
+    resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+    return resolvers;
+};
+
+const repositoryRoot = path.dirname(__dirname);
+
+module.exports = withNativeWind(
+    { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
+    {
+        input: path.join(repositoryRoot, "global.css"),
+        configPath: path.join(repositoryRoot, "tailwind.config.js"),
+        inlineRem: 16,
+        disableTypeScriptGeneration: true,
+    },
+);
