@@ -19,7 +19,6 @@ export interface QuickPanelComputerProps {
     /** Opens the computer's Screens screen. */
     computerUrl: string;
     updatedText: string;
-    noRecentsText: string;
     screens: QuickPanelScreen[];
     /** The text at index `n` is shown when only the first `n` screens fit. */
     overflowTexts: string[];
@@ -36,6 +35,8 @@ export interface QuickPanelScreen {
     name: string;
     currentMode: QuickPanelLink;
     recentModes: QuickPanelMode[];
+    /** Takes the place of an empty `recentModes`. */
+    noRecentsAction: QuickPanelLink;
 }
 
 export interface QuickPanelMode extends QuickPanelLink {
@@ -50,7 +51,10 @@ export interface QuickPanelDiagram {
 }
 
 export interface QuickPanelRectangle {
+    /** The screen's number, or the numbers of mirrored screens. */
     text: string;
+    /** Shown under `text` in a large rectangle. */
+    detailText: string;
     isMain: boolean;
     x: number;
     y: number;
@@ -59,7 +63,16 @@ export interface QuickPanelRectangle {
 }
 
 /** Opaque `#rrggbb` values. */
-export type QuickPanelColors = Record<
-    "background" | "card" | "raised" | "border" | "text" | "secondary" | "primary" | "primaryFill" | "primaryText",
-    string
->;
+export interface QuickPanelColors {
+    background: string;
+    card: string;
+    raised: string;
+    border: string;
+    text: string;
+    secondary: string;
+    primary: string;
+    primaryFill: string;
+    primaryText: string;
+    primaryTint: string;
+    screenFill: string;
+}
