@@ -17,7 +17,7 @@ async function connectToFakeHelper() {
 test("pairs and applies while timers are fake", async () => {
     const { helper, client } = await connectToFakeHelper();
 
-    expect(await client.apply("s1", "1280x720@60")).toMatchObject({ ok: true });
+    expect(await client.apply({ screenId: "s1", modeId: "1280x720@60" })).toMatchObject({ ok: true });
     expect(helper.getScreens()[0]).toMatchObject({ currentModeId: "1280x720@60", size: [1280, 720] });
     expect(helper.receivedMessages.map(({ type }) => type)).toEqual(["getScreens", "apply"]);
 });
@@ -53,7 +53,7 @@ test("refuses connections between stop and start", async () => {
 
     helper.start();
     const reconnectedClient = await connectClient(helper.openSocket, credentials);
-    expect(await reconnectedClient.apply("s1", "1280x720@60")).toMatchObject({ ok: true });
+    expect(await reconnectedClient.apply({ screenId: "s1", modeId: "1280x720@60" })).toMatchObject({ ok: true });
 });
 
 test.each([

@@ -11,5 +11,7 @@ export function isLocalAddress(address: string): boolean {
 /** True if public DNS cannot resolve `hostName`: it has one label or a local suffix. */
 export function isLocalHostName(hostName: string): boolean {
     const name = hostName.toLowerCase().replace(/\.$/, "");
+    // Resolvers read some dotless strings, such as "134744072" and "2001:db8::1", as IP addresses.
+    if (name === "" || ipaddr.isValid(name)) return false;
     return !name.includes(".") || LOCAL_SUFFIXES.some((suffix) => name.endsWith(suffix));
 }

@@ -1,7 +1,7 @@
 /** A scriptable client of the helper's protocol, for tests and benchmarks. */
 import { randomBytes, randomUUID } from "node:crypto";
 
-import { createFrameCodec, createNonce, createPairingExchange } from "@rezmote/protocol";
+import { createFrameCodec, createNonce, createPairingExchange, type Selection } from "@rezmote/protocol";
 import { type ClientOptions, WebSocket } from "ws";
 
 import { hmacSha256 } from "../../helper/core/hmacSha256";
@@ -147,8 +147,8 @@ export async function authenticate(openSocket: OpenSocket, { clientId, pairingSe
         receive,
         request,
         getScreens,
-        apply: (screenId: string, modeId: string) =>
-            request({ type: "apply", requestId: randomUUID(), screenId, modeId }, "applyResult"),
+        apply: (selection: Selection) =>
+            request({ type: "apply", requestId: randomUUID(), ...selection }, "applyResult"),
         sendHeartbeat: () => request({ type: "heartbeat" }, "heartbeatAck"),
     };
 }
