@@ -1,5 +1,5 @@
-import { existsSync } from "node:fs";
-import { cp, mkdtemp, rm } from "node:fs/promises";
+import { existsSync, rmSync } from "node:fs";
+import { cp, mkdtemp } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -20,30 +20,20 @@ const EMPTY_NETWORK: DiscoveryState = { access: "granted", helpers: [] };
  */
 export async function startPreviewServer(): Promise<HttpServer> {
     const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "rezmote-preview-"));
-    const outputDirectory = path.resolve(
-        process.env.REZMOTE_PREVIEW_DIRECTORY ?? path.join(temporaryDirectory, "site"),
-    );
-    if (!existsSync(path.join(outputDirectory, "index.html"))) {
-        const exportDirectory = path.join(temporaryDirectory, "export");
-        await runNode([EXPO_CLI_PATH, "export", "dev", "--platform", "web", "--output-dir", exportDirectory]);
+    process.once("exit", () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+    const siteDirectory = path.resolve(process.env.REZMOTE_PREVIEW_DIRECTORY ?? path.join(temporaryDirectory, "site"));
+
+    if (!existsSync(path.join(siteDirectory, "index.html"))) {
         // `expo export` empties its output directory, so it never receives a directory that the user named.
-        await cp(exportDirectory, outputDirectory, { recursive: true });
+        const outputDirectory = path.join(temporaryDirectory, "export");
+        await runNode([EXPO_CLI_PATH, "export", "--platform", "web", "--output-dir", outputDirectory, "dev"]);
+        await cp(outputDirectory, siteDirectory, { recursive: true });
     }
 
-    const serveFile = sirv(outputDirectory);
-    const server = await startHttpServer(
-        (request, response) => {
-            if (request.url === DISCOVERY_PATH) response.end(JSON.stringify(EMPTY_NETWORK));
-            else serveFile(request, response);
-        },
-        Number(process.env.REZMOTE_PREVIEW_PORT ?? 0),
-    );
-
-    return {
-        origin: server.origin,
-        async close() {
-            await server.close();
-            await rm(temporaryDirectory, { recursive: true });
-        },
-    };
+    const serveFile = sirv(siteDirectory);
+    const port = Number(process.env.REZMOTE_PREVIEW_PORT ?? 0);
+    return startHttpServer((request, response) => {
+        if (request.url === DISCOVERY_PATH) response.end(JSON.stringify(EMPTY_NETWORK));
+        else serveFile(request, response);
+    }, port);
 }
