@@ -28,9 +28,17 @@ export const requiredNameSchema = optionalNameSchema.min(1, "Enter a name");
 /** An empty label restores the default. */
 export const labelFormSchema = z.object({ customLabel: createTextSchema(MAX_LABEL_LENGTH) });
 
-/** Keeps the digits of a typed or pasted code, such as "123 456" or "Pairing code: 123-456". */
-export function extractCodeDigits(text: string): string {
-    return text.normalize("NFKC").replace(/\D/g, "");
+/**
+ * Returns the code after the input's text changed from `previousCode` to `text`. Only digits count, so a pasted
+ * "123 456" or "123-456" works. A pasted code, or a digit typed after a rejected code, replaces what was there.
+ * A longer paste is kept whole, so that validation refuses it.
+ */
+export function getTypedCode(previousCode: string, text: string, wasRejected: boolean): string {
+    const digits = text.normalize("NFKC").replace(/\D/g, "");
+    const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
+    if (digits.length <= PAIRING_CODE_LENGTH || addedDigits === "") return digits;
+    if (wasRejected || addedDigits.length >= PAIRING_CODE_LENGTH) return addedDigits;
+    return addedDigits.length === 1 ? previousCode : digits;
 }
 
 export const codeFormSchema = z.object({
@@ -58,12 +66,17 @@ export interface PresetFormValues {
     screenIds: string[];
 }
 
-export function createPresetFormSchema(usedNames: readonly string[]): z.ZodType<PresetFormValues, PresetFormValues> {
+export function createPresetFormSchema(
+    usedNames: readonly string[],
+    listedScreenIds: readonly string[],
+): z.ZodType<PresetFormValues, PresetFormValues> {
     const isUnused = (name: string): boolean => usedNames.every((used) => used.toLowerCase() !== name.toLowerCase());
     return z.object({
         name: createTextSchema(MAX_LABEL_LENGTH)
             .min(1, "Enter a name")
             .refine(isUnused, "Another preset has this name"),
-        screenIds: z.array(z.string()).min(1, "Choose at least one screen"),
+        screenIds: z
+            .array(z.string())
+            .refine((ids) => ids.some((id) => listedScreenIds.includes(id)), "Choose at least one screen"),
     });
 }

@@ -4,7 +4,7 @@ import { formatModeSummary } from "./modeText";
 import type { Preset } from "./records";
 import { findMode, type ScreenView } from "./screenView";
 
-type PresetSelection = Preset["selections"][number];
+export type PresetSelection = Preset["selections"][number];
 
 export type PresetStep = { selection: PresetSelection } & (
     | { status: "screenMissing" }
@@ -18,7 +18,7 @@ export interface PresetPlan {
     status: "unavailable" | "current" | "applicable";
 }
 
-export function captureSelection(screen: ScreenView): PresetSelection {
+function captureSelection(screen: ScreenView): PresetSelection {
     return {
         screenId: screen.id,
         modeId: screen.currentModeId,
@@ -39,4 +39,13 @@ export function planPreset(preset: Preset, screens: readonly ScreenView[]): Pres
     const steps = preset.selections.map((selection) => planStep(selection, screens));
     if (steps.some((step) => !("mode" in step))) return { steps, status: "unavailable" };
     return { steps, status: steps.every((step) => step.status === "unchanged") ? "current" : "applicable" };
+}
+
+/** Lists what a preset can hold: its stored selections, then the current modes of the screens that it lacks. */
+export function getCandidateSelections(
+    storedSelections: readonly PresetSelection[],
+    screens: readonly ScreenView[],
+): PresetSelection[] {
+    const otherScreens = screens.filter(({ id }) => !storedSelections.some(({ screenId }) => screenId === id));
+    return [...storedSelections, ...otherScreens.map(captureSelection)];
 }

@@ -19,6 +19,7 @@ function describeSameSize(current: DisplayMode, target: DisplayMode): string {
 
 /** States the effect of a switch. With `hasAutomaticScaling` the system may rescale, so no factor is promised. */
 export function describeModeChange(current: DisplayMode, target: DisplayMode, hasAutomaticScaling: boolean): string {
+    if (target.id === current.id) return "Current mode";
     const scale = current.width / target.width;
     const factor = roundTo(scale, 2);
     if (scale === 1) return describeSameSize(current, target);

@@ -10,7 +10,10 @@ export const SAMPLE_WINDOWS = {
     player: { width: 600, height: 340, anchorX: 0.3, anchorY: 0.9 },
 } as const;
 
-export type SampleWindowName = keyof typeof SAMPLE_WINDOWS;
+/** Back to front. */
+export const SAMPLE_WINDOW_NAMES = ["document", "editor", "player"] as const;
+
+export type SampleWindowName = (typeof SAMPLE_WINDOW_NAMES)[number];
 
 export interface PreviewLayout {
     screen: Size;

@@ -59,8 +59,11 @@ export function createApplyService(
     const openRequests = new Map<string, OpenRequest>();
 
     function settleRequest(request: ApplyRequest, state: ApplyRequest["state"], errorText: string | null = null): void {
-        updateRecords(stores.applyRequests, ({ requestId }) => requestId === request.requestId, { state, errorText });
-        emitEvent({ type: "requestSettled", request: { ...request, state, errorText } });
+        const isOwnRecord = ({ requestId }: ApplyRequest): boolean => requestId === request.requestId;
+        updateRecords(stores.applyRequests, isOwnRecord, { state, errorText });
+        // A newer request for the same screen may have replaced the record.
+        const record = getRecords(stores.applyRequests).find(isOwnRecord);
+        emitEvent({ type: "requestSettled", request: record ?? { ...request, state, errorText } });
     }
 
     function closeRequest({ request, timer }: OpenRequest): void {
@@ -140,6 +143,7 @@ export function createApplyService(
                 presetName: presetName ?? null,
                 state: "pending",
                 errorText: null,
+                isShownInSheet: false,
             };
             const timer = setTimeout(() => handleTimeout(open), RESPONSE_TIMEOUT_MS);
             const open: OpenRequest = { request, timer, hasTimedOut: false, isResultLost: false };

@@ -1,4 +1,4 @@
-import type { DeepLink } from "@/domain/deepLink";
+import { parseDeepLink } from "@/domain/deepLink";
 import { findMode } from "@/domain/screenView";
 import { findComputer } from "@/stores/computers";
 import type { Stores } from "@/stores/createStores";
@@ -11,8 +11,10 @@ export interface LinkDestination {
     message?: string;
 }
 
-/** Returns the navigation stack for `link`, or for the nearest screen that exists. */
-export function resolveLink(stores: Stores, link: DeepLink): LinkDestination {
+/** Returns the navigation stack for `url` or for the nearest screen that exists; null if `url` has no destination. */
+export function resolveLink(stores: Stores, url: string): LinkDestination | null {
+    const link = parseDeepLink(url);
+    if (!link) return null;
     const computersRoute: StackRoute = { name: "Computers" };
     if (link.type === "malformed") return { routes: [computersRoute], message: "This link is not valid" };
 

@@ -36,6 +36,8 @@ export interface ApplyRequest {
     presetName: string | null;
     state: "pending" | "applied" | "refused" | "timedOut";
     errorText: string | null;
+    /** True while an open sheet shows this request's failure, which then needs no toast. */
+    isShownInSheet: boolean;
 }
 
 export interface ActiveTrial extends ModeKey {

@@ -1,0 +1,135 @@
+import type { DisplayMode } from "@rezmote/protocol";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Checkmark } from "@/components/ui/Checkmark";
+import { Icon } from "@/components/ui/Icon";
+import { formatAspectRatio } from "@/domain/aspectRatio";
+import { formatDensity, formatRate, formatSize, getDefaultLabel } from "@/domain/modeText";
+import type { ScreenView } from "@/domain/screenView";
+import { mergeClassNames } from "@/lib/classNames";
+import { playHaptic } from "@/lib/haptics";
+import { joinDetails } from "@/lib/text";
+
+import { ModeGlyph } from "./ModeGlyph";
+import { ModeLabelBadge } from "./ModeLabelBadge";
+
+/** The lowest opacity at which the default text colour keeps a contrast of 4.5 in both themes. */
+const HIDDEN_OPACITY = 0.6;
+const ACCESSIBILITY_ACTIONS = [{ name: "longpress", label: "Edit label" }];
+
+export interface ModeRowHandlers {
+    onPress(modeId: string): void;
+    onEditLabel(modeId: string): void;
+    onUnhide(modeId: string): void;
+}
+
+interface ModeRowProps extends ModeRowHandlers {
+    screen: ScreenView;
+    mode: DisplayMode;
+    maxSide: number;
+    isFirst: boolean;
+    isLast: boolean;
+    /** Undefined outside selection mode. */
+    isSelected: boolean | undefined;
+}
+
+function InterlacedMarker(): ReactNode {
+    return (
+        <View className="min-w-[18px] items-center rounded-full bg-raised px-1 py-px">
+            <AppText variant="badge">i</AppText>
+        </View>
+    );
+}
+
+export function ModeRow({ screen, mode, maxSide, isFirst, isLast, isSelected, ...handlers }: ModeRowProps): ReactNode {
+    const isCurrent = mode.id === screen.currentModeId;
+    const isHidden = screen.hiddenModeIds.has(mode.id);
+    const isSelecting = isSelected !== undefined;
+    const customLabel = screen.customLabels.get(mode.id);
+    const rate = formatRate(mode, screen.modes);
+    const description = joinDetails(
+        formatSize(mode),
+        rate,
+        mode.interlaced && "interlaced",
+        mode.isHiDpi && "high-density",
+    );
+
+    function editLabel(): void {
+        playHaptic("longPress");
+        handlers.onEditLabel(mode.id);
+    }
+
+    const renderContent = ({ pressed }: { pressed: boolean }): ReactNode => (
+        <View className={`min-h-[60px] flex-row items-center gap-3 px-4 py-2.5 ${pressed ? "bg-raised" : ""}`}>
+            {isSelecting ? (
+                <View className="w-8 items-center">
+                    <Checkmark isChecked={isSelected} />
+                </View>
+            ) : (
+                <ModeGlyph mode={mode} maxSide={maxSide} isCurrent={isCurrent} />
+            )}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                <View className="max-w-full">
+                    <View className="flex-row flex-wrap items-center gap-x-1.5">
+                        <AppText variant="rowTitle">{formatSize(mode)}</AppText>
+                        {mode.interlaced && <InterlacedMarker />}
+                    </View>
+                    <AppText variant="caption" tone={isHidden ? "default" : "secondary"}>
+                        {joinDetails(
+                            rate,
+                            formatAspectRatio(mode),
+                            mode.isHiDpi && formatDensity(mode),
+                            isHidden && "Hidden",
+                        )}
+                    </AppText>
+                </View>
+                <ModeLabelBadge mode={mode} customLabel={customLabel} isMuted={isHidden} />
+            </View>
+            {isCurrent && <Icon icon={Check} color="primary-text" />}
+        </View>
+    );
+
+    return (
+        <View
+            className={mergeClassNames(
+                "mx-4 flex-row items-center overflow-hidden border-x border-b border-border",
+                isCurrent ? "bg-primary/15" : "bg-card",
+                isFirst && "rounded-t-2xl border-t",
+                isLast && "rounded-b-2xl",
+            )}
+        >
+            <Pressable
+                role={isSelecting ? "checkbox" : "button"}
+                aria-checked={isSelected}
+                aria-label={joinDetails(
+                    description,
+                    customLabel ?? getDefaultLabel(mode),
+                    isCurrent && "Current",
+                    isHidden && "Hidden",
+                )}
+                accessibilityActions={ACCESSIBILITY_ACTIONS}
+                onAccessibilityAction={editLabel}
+                onPress={() => handlers.onPress(mode.id)}
+                onLongPress={editLabel}
+                style={{ flex: 1, opacity: isHidden ? HIDDEN_OPACITY : 1 }}
+            >
+                {renderContent}
+            </Pressable>
+            {isHidden && !isSelecting && (
+                <Button
+                    variant="ghost"
+                    shape="compact"
+                    label="Unhide"
+                    accessibilityLabel={`Unhide ${description}`}
+                    onPress={() => handlers.onUnhide(mode.id)}
+                    className="-ml-3 mr-1"
+                />
+            )}
+        </View>
+    );
+}
