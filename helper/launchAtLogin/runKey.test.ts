@@ -1,4 +1,7 @@
+import { execFileSync } from "node:child_process";
+import { once } from "node:events";
 import { readdirSync } from "node:fs";
+import { createServer } from "node:net";
 import path from "node:path";
 import { setUpTestDirectory } from "../../tests/support/testDirectory";
 import { createRunKey, RUN_KEY, STARTUP_APPROVED_KEY } from "./runKey";
@@ -23,6 +26,20 @@ test("keeps the Run value within 260 characters for a longer command", async () 
     expect(valuesByKey.get(RUN_KEY).length).toBeLessThanOrEqual(260);
     expect(await entry.readCommandLine()).toEqual(commandLine);
 });
+
+test("the launcher exits while the command keeps running", async () => {
+    const server = createServer().listen(0, "127.0.0.1");
+    await once(server, "listening");
+    const script = `require("net").connect(${server.address().port}, "127.0.0.1").end("started").resume()`;
+    await createEntry().entry.write({ executablePath: process.execPath, arguments: ["--eval", script] });
+
+    // This blocks the server, and the command cannot end before the server closes its connection.
+    execFileSync(process.execPath, [path.join(directory.path, "launch.cjs")], { timeout: 20_000 });
+
+    const [socket] = await once(server, "connection");
+    expect(String(await once(socket, "data"))).toBe("started");
+    await once(server.close(), "close");
+}, 30_000);
 
 test("refuses a launcher path that Windows would ignore", async () => {
     const { entry, valuesByKey } = createEntry(path.join(directory.path, "a".repeat(250)));

@@ -2,13 +2,13 @@ import path from "node:path";
 import { createProcedureClient } from "./procedureClient";
 
 const CHILD_SOURCE = `
-    require(${JSON.stringify(path.join(__dirname, "serveProcedures.ts"))}).serveProcedures({
+    require(${JSON.stringify(path.join(__dirname, "serveProcedures.ts"))}).serveProcedures(() => ({
         getProcessId: () => process.pid,
         echoValue: async (value) => value,
         throwError: () => { throw new Error("No such display"); },
         exitProcess: () => process.exit(3),
         blockForever: () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0),
-    });`;
+    }));`;
 
 jest.setTimeout(30_000);
 

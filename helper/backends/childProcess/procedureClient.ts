@@ -22,12 +22,18 @@ export interface ProcedureClientOptions {
 function sendCall(child: ChildProcess, message: CallMessage): Promise<ResultMessage> {
     return new Promise<ResultMessage>((resolve, reject) => {
         child.once("message", resolve);
-        child.on("error", reject);
+        child.once("error", reject);
         child.once("exit", (exitCode, signal) => {
             reject(new Error(`the display process exited with ${signal ?? `code ${exitCode}`}`));
         });
         child.send(message, (error) => error && reject(error));
-    }).finally(() => child.removeAllListeners("error").removeAllListeners("exit"));
+    }).finally(() => {
+        // A late error, such as a failed kill, has no call to reject and must not crash the helper.
+        child
+            .removeAllListeners("exit")
+            .removeAllListeners("error")
+            .on("error", () => undefined);
+    });
 }
 
 export function createProcedureClient<Served extends Procedures>(

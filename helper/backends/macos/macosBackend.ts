@@ -22,14 +22,18 @@ function getRefusalMessage(result: ConfigureResult): string {
 }
 
 export function createMacosBackend(client = createDisplayClient(__dirname)): DisplayBackend {
-    let namesByUuid = new Map<string, string | undefined>();
+    const namesByUuid = new Map<string, string | undefined>();
+    let canReadNames = true;
 
-    /** Names need AppKit, which is slow to load, so they are read only when a display is new. */
+    /** Names need AppKit, which is slow to load, so they are read only while one is unknown, as for a sleeping display. */
     async function updateNames(displays: QuartzDisplay[]): Promise<void> {
-        if (displays.every(({ uuid }) => namesByUuid.has(uuid))) return;
-        // A screen without a name is still usable.
-        const names = await client.call("readNames", undefined).catch(() => undefined);
-        namesByUuid = new Map(displays.map(({ uuid }) => [uuid, names?.get(uuid)]));
+        if (!canReadNames || displays.every(({ uuid }) => namesByUuid.get(uuid))) return;
+        try {
+            for (const [uuid, name] of await client.call("readNames", undefined)) namesByUuid.set(uuid, name);
+        } catch {
+            // Screens work without names, and would not if every read waited for a call that hangs.
+            canReadNames = false;
+        }
     }
 
     return {

@@ -7,16 +7,18 @@ import { bindQuartzModes } from "./quartzModes";
 import { readScreenNames } from "./screenNames";
 import type { MacosProcedures } from "./types";
 
-const loadFramework = createFrameworkLoader(process.argv[2]);
-const coreFoundation = bindCoreFoundation(loadFramework);
-const modes = bindQuartzModes(loadFramework, coreFoundation);
-const displays = bindQuartzDisplays(loadFramework, coreFoundation, modes);
+serveProcedures((): MacosProcedures => {
+    const loadFramework = createFrameworkLoader(process.argv[2]);
+    const coreFoundation = bindCoreFoundation(loadFramework);
+    const modes = bindQuartzModes(loadFramework, coreFoundation);
+    const displays = bindQuartzDisplays(loadFramework, coreFoundation, modes);
 
-serveProcedures({
-    readDisplays: displays.readDisplays,
-    readNames() {
-        const names = readScreenNames(loadFramework, coreFoundation);
-        return new Map([...displays.readDisplayIds()].map(([uuid, displayId]) => [uuid, names.get(displayId)]));
-    },
-    configureDisplays: bindDisplayConfiguration(loadFramework, coreFoundation, displays, modes),
-} satisfies MacosProcedures);
+    return {
+        readDisplays: displays.readDisplays,
+        readNames() {
+            const names = readScreenNames(loadFramework, coreFoundation);
+            return new Map([...displays.readDisplayIds()].map(([uuid, displayId]) => [uuid, names.get(displayId)]));
+        },
+        configureDisplays: bindDisplayConfiguration(loadFramework, coreFoundation, displays, modes),
+    };
+});

@@ -1,4 +1,4 @@
-import type { Size } from "@rezmote/protocol";
+import { rotateSize } from "../../display/sizes";
 import type { Output, SystemMode } from "../types";
 import type { QuartzDisplay, QuartzMode } from "./types";
 
@@ -24,12 +24,10 @@ function isSelectable(mode: QuartzMode): boolean {
 }
 
 function toSystemMode(mode: QuartzMode, isRotated: boolean): SystemMode {
-    const toUnrotatedSize = (width: number, height: number): Size =>
-        isRotated ? { width: height, height: width } : { width, height };
     return {
         systemId: mode.id,
-        pixelSize: toUnrotatedSize(mode.pixelWidth, mode.pixelHeight),
-        logicalSize: toUnrotatedSize(mode.width, mode.height),
+        pixelSize: rotateSize({ width: mode.pixelWidth, height: mode.pixelHeight }, isRotated),
+        logicalSize: rotateSize(mode, isRotated),
         selectedScale: mode.pixelWidth / mode.width,
         refreshHz: mode.refreshHz,
         interlaced: hasFlag(mode, "interlaced"),
@@ -39,7 +37,7 @@ function toSystemMode(mode: QuartzMode, isRotated: boolean): SystemMode {
     };
 }
 
-export function toOutput(display: QuartzDisplay, name: string | undefined): Output {
+export function toOutput(display: QuartzDisplay, name = "Display"): Output {
     const { currentMode } = display;
     const isRotated = Math.round(display.rotationDegrees) % 180 === 90;
     // The list can omit the current mode, or flag it as one to hide.

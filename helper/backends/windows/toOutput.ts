@@ -1,3 +1,4 @@
+import { isSameSize, rotateSize } from "../../display/sizes";
 import type { Output, SystemMode } from "../types";
 import { getModeId, getRefreshHz } from "./deviceModes";
 import { parseDevicePath } from "./devicePath";
@@ -17,8 +18,7 @@ function findPreferredMode(modes: SystemMode[], preferred: Monitor["preferredMod
     if (!preferred) return undefined;
     const getDistance = (mode: SystemMode): number => Math.abs(mode.refreshHz - preferred.refreshHz);
     return modes
-        .filter(({ pixelSize }) => pixelSize.width === preferred.width && pixelSize.height === preferred.height)
-        .filter((mode) => mode.interlaced === preferred.interlaced)
+        .filter((mode) => isSameSize(mode.pixelSize, preferred) && mode.interlaced === preferred.interlaced)
         .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
@@ -27,7 +27,7 @@ export function toOutput(device: DisplayDevice): Output {
     const isRotated = settings.orientation % 2 === 1;
     const modes = [...getModesById(device)].map(([systemId, mode]): SystemMode => ({
         systemId,
-        pixelSize: isRotated ? { width: mode.height, height: mode.width } : { width: mode.width, height: mode.height },
+        pixelSize: rotateSize(mode, isRotated),
         refreshHz: getRefreshHz(mode),
         interlaced: mode.interlaced,
         isPreferred: false,
@@ -39,7 +39,7 @@ export function toOutput(device: DisplayDevice): Output {
         systemId: device.name,
         edid: device.edid,
         identity: device.edid ? undefined : parseDevicePath(monitor?.devicePath)?.hardwareId,
-        name: monitor?.name,
+        name: monitor?.name ?? "Display",
         isBuiltIn: monitor !== undefined && BUILT_IN_TECHNOLOGIES.includes(monitor.outputTechnology),
         isMain: device.isPrimary,
         isRotated,

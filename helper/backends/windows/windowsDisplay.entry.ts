@@ -5,10 +5,12 @@ import { bindDisplaySettings } from "./displaySettings";
 import { createDeviceReader } from "./readDevices";
 import type { WindowsProcedures } from "./types";
 
-const user32 = koffi.load("user32.dll");
-const settingsApi = bindDisplaySettings(user32);
+serveProcedures((): WindowsProcedures => {
+    const user32 = koffi.load("user32.dll");
+    const settingsApi = bindDisplaySettings(user32);
 
-serveProcedures({
-    readDevices: createDeviceReader(user32, settingsApi),
-    changeDevices: ({ changes, persist }) => changeDevices(settingsApi, changes, persist),
-} satisfies WindowsProcedures);
+    return {
+        readDevices: createDeviceReader(user32, settingsApi),
+        changeDevices: ({ changes, persist }) => changeDevices(settingsApi, changes, persist),
+    };
+});
