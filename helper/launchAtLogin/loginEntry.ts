@@ -6,7 +6,7 @@ export interface LaunchCommand {
 
 /** One operating system's record of a command to run at login. */
 export interface LoginEntry {
-    /** Returns the executable and its arguments, or `undefined` if the entry is absent or the system has disabled it. */
+    /** Returns the executable and its arguments, or `undefined` if the entry is absent or disabled. */
     readCommandLine(): Promise<string[] | undefined>;
     /** Creates or replaces the entry, and clears a disabled state. */
     write(command: LaunchCommand): Promise<void>;

@@ -25,7 +25,7 @@ export function createMacosBackend(client = createDisplayClient(__dirname)): Dis
     const namesByUuid = new Map<string, string | undefined>();
     let canReadNames = true;
 
-    /** Names need AppKit, which is slow to load, so they are read only while one is unknown, as for a sleeping display. */
+    /** Names need AppKit, which is slow to load, so they are read only while one is unknown. */
     async function updateNames(displays: QuartzDisplay[]): Promise<void> {
         if (!canReadNames || displays.every(({ uuid }) => namesByUuid.get(uuid))) return;
         try {
