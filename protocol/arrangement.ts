@@ -97,13 +97,15 @@ function listCandidates(
         const rectangle = pushClear(ideal, obstacles, axis, isForward);
         const isFallback = crossStart !== followedStart && !alignedStarts.includes(crossStart);
         const fallbackCost = isFallback ? Math.abs(crossStart - followedStart) : 0;
-        return { rectangle, cost: Math.abs(rectangle[axis.start] - start) + fallbackCost };
+        // Between two neighbours that suit equally, the one that lets the rectangle stay where it is wins.
+        const movementCost = rectangle.x === item.before.x && rectangle.y === item.before.y ? 0 : 0.5;
+        return { rectangle, cost: Math.abs(rectangle[axis.start] - start) + fallbackCost + movementCost };
     });
 }
 
-/** Places each rectangle beside its nearest placed neighbour, starting from the left, as in Prim's algorithm. */
+/** Places each rectangle beside its nearest placed neighbour, in reading order, as in Prim's algorithm. */
 function placeAll(items: Placement[]): Placement[] {
-    let remaining = [...items].sort((a, b) => a.before.x - b.before.x || a.before.y - b.before.y);
+    let remaining = [...items].sort((a, b) => a.before.y - b.before.y || a.before.x - b.before.x);
     const placed = remaining.splice(0, 1);
     const getDistanceToPlaced = (rectangle: Rectangle, state: keyof Placement): number =>
         Math.min(...placed.map((other) => getDistance(rectangle, other[state])));

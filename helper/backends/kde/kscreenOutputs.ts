@@ -6,7 +6,6 @@ import type { Output, OutputTarget } from "../types";
 
 const modeSchema = z.object({
     id: z.coerce.string(),
-    name: z.string().default(""),
     refreshRate: z.number().default(0),
     size: z.object({ width: z.int(), height: z.int() }),
 });
@@ -48,7 +47,11 @@ export function parseKscreenListing(json: string): KscreenOutput[] {
 
 export function convertKscreenOutput(output: KscreenOutput, edid: Uint8Array | undefined): Output {
     const scale = output.scale > 0 ? output.scale : 1;
-    const modes = output.modes.filter(({ size }) => size.width > 0 && size.height > 0);
+    // KScreen has no interlace flag, so 1080i and 1080p are identical rows, of which the first is used. The ids follow
+    // the kernel's order, which puts the progressive mode first, but the JSON sorts them as text.
+    const modes = output.modes
+        .filter(({ size }) => size.width > 0 && size.height > 0)
+        .sort((first, second) => Number(first.id) - Number(second.id));
     return {
         systemId: output.name,
         edid,
@@ -58,14 +61,13 @@ export function convertKscreenOutput(output: KscreenOutput, edid: Uint8Array | u
         ...output.pos,
         currentModeId:
             output.enabled && modes.some(({ id }) => id === output.currentModeId) ? output.currentModeId : null,
-        modes: modes.map(({ id, name, size, refreshRate }) => ({
+        modes: modes.map(({ id, size, refreshRate }) => ({
             systemId: id,
             pixelSize: size,
             logicalSize: divideSize(size, scale, Math.round),
             layoutSize: divideSize(size, scale, (length) => Math.ceil(length - ROUNDING_TOLERANCE)),
             refreshHz: refreshRate,
-            // KScreen has no such flag, but on X11 it passes on names like 1920x1080i.
-            interlaced: /^\d+x\d+i/.test(name),
+            interlaced: false,
             isPreferred: output.preferredModes.includes(id),
         })),
     };

@@ -1,5 +1,6 @@
 import { createConnection, type Socket } from "node:net";
 
+import type { Size } from "@rezmote/protocol";
 import {
     type Callback,
     type Client,
@@ -16,6 +17,7 @@ export interface RandrConnection {
     client: Client;
     randr: Randr;
     rootWindow: number;
+    maxScreenSize: Size;
     edidAtom: number;
     /** 0 unless the server knows XWayland's marker property. */
     emulationAtom: number;
@@ -94,12 +96,16 @@ export async function connectToRandr(display: string, socket: Socket, onEvent: (
         request<number>((callback) => client.InternAtom(true, "RANDR Emulation", callback)),
     ]);
     if (randr.major_version === 1 && randr.minor_version < 3) throw new DisplayError("The X server lacks RandR 1.3");
+    const { maxWidth, maxHeight } = await request<{ maxWidth: number; maxHeight: number }>((callback) =>
+        randr.GetScreenSizeRange(screen.root, callback),
+    );
 
     const millimetresPerPixel = (screen.mm_width + screen.mm_height) / (screen.pixel_width + screen.pixel_height);
     const connection = {
         client,
         randr,
         rootWindow: screen.root,
+        maxScreenSize: { width: maxWidth, height: maxHeight },
         edidAtom,
         emulationAtom,
         millimetresPerPixel,

@@ -48,14 +48,10 @@ async function readProperty(connection: RandrConnection, id: number, atom: numbe
     return data.length > 0 ? data : undefined;
 }
 
-async function readOutput(connection: RandrConnection, id: number, timestamp: number): Promise<RandrOutput[]> {
-    const info = await connection.request<OutputInfo>((callback) =>
-        connection.randr.GetOutputInfo(id, timestamp, callback),
-    );
-    if (info.connection === DISCONNECTED) return [];
+async function readOutput(connection: RandrConnection, info: OutputInfo & { id: number }): Promise<RandrOutput> {
     const [edid, emulationMarker] = await Promise.all([
-        readProperty(connection, id, connection.edidAtom),
-        readProperty(connection, id, connection.emulationAtom),
+        readProperty(connection, info.id, connection.edidAtom),
+        readProperty(connection, info.id, connection.emulationAtom),
     ]);
     // XWayland lists modes, but only pretends to apply them.
     if (emulationMarker) {
@@ -63,17 +59,16 @@ async function readOutput(connection: RandrConnection, id: number, timestamp: nu
             "This Wayland desktop is not supported. The helper works with GNOME, KDE, sway and X11.",
         );
     }
-    return [{ ...info, id, edid }];
+    return { ...info, edid };
 }
 
-async function readCrtc({ request, randr }: RandrConnection, id: number, timestamp: number): Promise<RandrCrtc[]> {
-    const info = await request<CrtcInfo>((callback) => randr.GetCrtcInfo(id, timestamp, callback));
-    if (info.mode === 0) return [];
-    const { currentTransform } = await request<{ currentTransform: number[] }>((callback) =>
-        randr.GetCrtcTransform(id, callback),
-    );
+async function readCrtc({ request, randr }: RandrConnection, id: number, timestamp: number): Promise<RandrCrtc> {
+    const [info, { currentTransform }] = await Promise.all([
+        request<CrtcInfo>((callback) => randr.GetCrtcInfo(id, timestamp, callback)),
+        request<{ currentTransform: number[] }>((callback) => randr.GetCrtcTransform(id, callback)),
+    ]);
     const scale = { width: Math.abs(currentTransform[0] || 1), height: Math.abs(currentTransform[4] || 1) };
-    return [{ ...info, id, scale }];
+    return { ...info, id, scale };
 }
 
 /** Reads the server's cached state in three round trips. Probing the hardware would stall the desktop. */
@@ -85,16 +80,26 @@ export async function readRandrState(connection: RandrConnection): Promise<Randr
         request<Size>((callback) => client.GetGeometry(rootWindow, callback)),
     ]);
     const configTimestamp = resources.config_timestamp;
+
+    const outputInfos = await Promise.all(
+        resources.outputs.map(async (id) => ({
+            ...(await request<OutputInfo>((callback) => randr.GetOutputInfo(id, configTimestamp, callback))),
+            id,
+        })),
+    );
+    const connectedInfos = outputInfos.filter((info) => info.connection !== DISCONNECTED);
+    const usedCrtcIds = resources.crtcs.filter((id) => outputInfos.some(({ crtc }) => crtc === id));
+
     const [outputs, crtcs] = await Promise.all([
-        Promise.all(resources.outputs.map((id) => readOutput(connection, id, configTimestamp))),
-        Promise.all(resources.crtcs.map((id) => readCrtc(connection, id, configTimestamp))),
+        Promise.all(connectedInfos.map((info) => readOutput(connection, info))),
+        Promise.all(usedCrtcIds.map((id) => readCrtc(connection, id, configTimestamp))),
     ]);
     return {
         configTimestamp,
         screenSize: { width, height },
         primaryOutputId,
         modes: resources.modeinfos,
-        outputs: outputs.flat(),
-        crtcs: crtcs.flat(),
+        outputs,
+        crtcs: crtcs.filter(({ mode }) => mode !== 0),
     };
 }

@@ -67,7 +67,12 @@ export function planRandrChange(
  * afterwards, so that no CRTC has to be turned off in between.
  */
 export async function writeRandrPlan(connection: RandrConnection, state: RandrState, plan: RandrPlan): Promise<void> {
-    const { client, randr, request, rootWindow, millimetresPerPixel } = connection;
+    const { client, randr, request, rootWindow, maxScreenSize, millimetresPerPixel } = connection;
+    // This also keeps the positions within the 16 bits of a request.
+    if (plan.screenSize.width > maxScreenSize.width || plan.screenSize.height > maxScreenSize.height) {
+        throw new DisplayError("With that mode, the screens together are too large for the graphics card");
+    }
+
     const resizeScreen = (from: Size, to: Size): void => {
         if (isSameSize(from, to)) return;
         const toMillimetres = (pixels: number): number => Math.max(1, Math.round(pixels * millimetresPerPixel));

@@ -57,6 +57,7 @@ declare module "x11" {
         NotifyMask: { All: number };
         SelectInput(window: number, mask: number): void;
         GetScreenResourcesCurrent(window: number, callback: Callback<ScreenResources>): void;
+        GetScreenSizeRange(window: number, callback: Callback<{ maxWidth: number; maxHeight: number }>): void;
         GetOutputPrimary(window: number, callback: Callback<number>): void;
         GetOutputInfo(output: number, configTimestamp: number, callback: Callback<OutputInfo>): void;
         GetOutputProperty(
@@ -93,7 +94,6 @@ declare module "x11" {
         GetGeometry(drawable: number, callback: Callback<{ width: number; height: number }>): void;
         GrabServer(): void;
         UngrabServer(): void;
-        sync(callback: Callback<void>): void;
     }
 
     export interface Display {

@@ -1,0 +1,54 @@
+import { once } from "node:events";
+import { createServer } from "node:net";
+import path from "node:path";
+
+import { createTargets } from "../../../tests/support/displayFixtures";
+import { setUpTestDirectory } from "../../../tests/support/testDirectory";
+import { createSwayBackend } from "./swayBackend";
+import { createMessageDecoder, encodeMessage, MESSAGE_TYPE } from "./swayIpc";
+
+const OUTPUT_EVENT = 0x80000001;
+const REPLIES = {
+    [MESSAGE_TYPE.subscribe]: { success: true },
+    [MESSAGE_TYPE.getOutputs]: [{ name: "DP-1", active: true, current_mode: { width: 800, height: 600 } }],
+    [MESSAGE_TYPE.runCommand]: [{ success: false, error: "Invalid mode" }],
+};
+
+// Windows has no Unix sockets at file paths.
+(process.platform === "win32" ? describe.skip : describe)("against a server that answers like sway 1.8", () => {
+    const directory = setUpTestDirectory();
+    let server, serverSocket, backend;
+
+    beforeEach(async () => {
+        const socketPath = path.join(directory.path, "sway.sock");
+        server = createServer((socket) => {
+            serverSocket = socket;
+            socket.on(
+                "data",
+                createMessageDecoder((type) => socket.write(encodeMessage(type, JSON.stringify(REPLIES[type])))),
+            );
+        });
+        await once(server.listen(socketPath), "listening");
+        backend = createSwayBackend(socketPath);
+    });
+
+    afterEach(async () => {
+        backend.disconnect();
+        await once(server.close(), "close");
+    });
+
+    test("an output event replaces polling", async () => {
+        await backend.readLayout();
+        const notification = new Promise((resolve) => backend.setChangeListener(resolve));
+        serverSocket.write(encodeMessage(OUTPUT_EVENT, '{"change":"unspecified"}'));
+
+        await expect(notification).resolves.toBeUndefined();
+        expect(backend.requiresPolling()).toBe(false);
+    });
+
+    test("a refused command rejects with sway's reason", async () => {
+        const targets = createTargets(await backend.readLayout(), ["800x600"]);
+
+        await expect(backend.writeLayout(targets, { persist: true })).rejects.toThrow("Invalid mode");
+    });
+});
