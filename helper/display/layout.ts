@@ -8,6 +8,7 @@ import { type ConnectorHistory, getScreenId, recordConnectors } from "./screenId
 /** A connected monitor with its stable ids. */
 export interface ScreenState {
     id: string;
+    identity: string;
     modelName: string;
     output: Output;
     modesById: Map<string, ModeEntry>;
@@ -34,6 +35,7 @@ export function describeLayout(outputs: Output[], history: ConnectorHistory): La
     recordConnectors(history, monitors);
     return monitors.map(({ output, edid, ...monitor }) => ({
         id: getScreenId(history, monitor),
+        identity: monitor.identity,
         modelName: output.isBuiltIn ? BUILT_IN_NAME : output.name?.trim() || edid?.name || output.systemId,
         output,
         modesById: describeModes(output, edid?.nativeSize),
@@ -45,10 +47,12 @@ export function getActiveScreens(layout: Layout): ActiveScreenState[] {
     return layout.filter((screen): screen is ActiveScreenState => screen.currentMode !== undefined);
 }
 
-/** Twins are numbered by id, so that a number stays with its monitor when the screens are rearranged. */
+/** Twins are numbered by identity, so that a number stays with its monitor when the screens are rearranged. */
 function getUniqueName(screen: ScreenState, screens: ScreenState[]): string {
-    const twinIds = screens.filter(({ modelName }) => modelName === screen.modelName).map(({ id }) => id);
-    return twinIds.length > 1 ? `${screen.modelName} (${twinIds.sort().indexOf(screen.id) + 1})` : screen.modelName;
+    const getSortKey = ({ identity, id }: ScreenState): string => `${identity} ${id}`;
+    const twinKeys = screens.filter(({ modelName }) => modelName === screen.modelName).map(getSortKey);
+    if (twinKeys.length === 1) return screen.modelName;
+    return `${screen.modelName} (${twinKeys.sort().indexOf(getSortKey(screen)) + 1})`;
 }
 
 /** The screens that are on, in the protocol's form. */

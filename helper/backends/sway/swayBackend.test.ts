@@ -8,24 +8,25 @@ import { createSwayBackend } from "./swayBackend";
 import { createMessageDecoder, encodeMessage, MESSAGE_TYPE } from "./swayIpc";
 
 const OUTPUT_EVENT = 0x80000001;
-const REPLIES = {
+const createReplies = (currentMode) => ({
     [MESSAGE_TYPE.subscribe]: { success: true },
-    [MESSAGE_TYPE.getOutputs]: [{ name: "DP-1", active: true, current_mode: { width: 800, height: 600 } }],
+    [MESSAGE_TYPE.getOutputs]: [{ name: "DP-1", active: true, current_mode: currentMode }],
     [MESSAGE_TYPE.runCommand]: [{ success: false, error: "Invalid mode" }],
-};
+});
 
 // Windows has no Unix sockets at file paths.
 (process.platform === "win32" ? describe.skip : describe)("against a server that answers like sway 1.8", () => {
     const directory = setUpTestDirectory();
-    let server, serverSocket, backend;
+    let server, serverSocket, backend, replies;
 
     beforeEach(async () => {
+        replies = createReplies({ width: 800, height: 600 });
         const socketPath = path.join(directory.path, "sway.sock");
         server = createServer((socket) => {
             serverSocket = socket;
             socket.on(
                 "data",
-                createMessageDecoder((type) => socket.write(encodeMessage(type, JSON.stringify(REPLIES[type])))),
+                createMessageDecoder((type) => socket.write(encodeMessage(type, JSON.stringify(replies[type])))),
             );
         });
         await once(server.listen(socketPath), "listening");
@@ -44,6 +45,16 @@ const REPLIES = {
 
         await expect(notification).resolves.toBeUndefined();
         expect(backend.requiresPolling()).toBe(false);
+    });
+
+    test("a custom mode stays on offer after it was left", async () => {
+        await backend.readLayout();
+        const listedMode = { width: 1280, height: 720 };
+        replies = createReplies(listedMode);
+        replies[MESSAGE_TYPE.getOutputs][0].modes = [listedMode];
+        const [output] = await backend.readLayout();
+
+        expect(output.modes.map(({ systemId }) => systemId)).toEqual(["1280x720", "800x600"]);
     });
 
     test("a refused command rejects with sway's reason", async () => {
