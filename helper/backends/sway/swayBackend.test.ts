@@ -15,7 +15,7 @@ const createReplies = (currentMode) => ({
 });
 
 // Windows has no Unix sockets at file paths.
-(process.platform === "win32" ? describe.skip : describe)("against a server that answers like sway 1.8", () => {
+(process.platform === "win32" ? describe.skip : describe)("against a server that answers like sway 1.10", () => {
     const directory = setUpTestDirectory();
     let server, serverSocket, backend, replies;
 
