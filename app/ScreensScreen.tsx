@@ -46,8 +46,8 @@ function ScreenOverview({ computerId, screens, isOffline, onRefresh }: ScreenOve
         return (
             <EmptyState
                 icon={WifiOff}
-                title="No modes saved yet"
-                message="They appear here once the computer is connected."
+                title="Computer is offline"
+                message="Its screens appear here once it is connected."
                 action={{ label: "Try again", onPress: onRefresh }}
             />
         );
@@ -120,7 +120,7 @@ export function ScreensScreen({ navigation, route }: RouteProps<"Screens">): Rea
                     <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.secondary} />
                 }
             >
-                <ConnectionBanner computerId={computerId} />
+                {(screens || failure !== "unreachable") && <ConnectionBanner computerId={computerId} />}
                 <ScreenOverview computerId={computerId} screens={screens} isOffline={isOffline} onRefresh={refresh} />
             </PageContent>
             <TrialBar computerId={computerId} />

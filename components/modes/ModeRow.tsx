@@ -34,6 +34,8 @@ interface ModeRowProps extends ModeRowHandlers {
     maxSide: number;
     isFirst: boolean;
     isLast: boolean;
+    /** Drawn without colour, for cached data. */
+    isMuted: boolean;
     /** Undefined outside selection mode. */
     isSelected: boolean | undefined;
 }
@@ -46,7 +48,16 @@ function InterlacedMarker(): ReactNode {
     );
 }
 
-export function ModeRow({ screen, mode, maxSide, isFirst, isLast, isSelected, ...handlers }: ModeRowProps): ReactNode {
+export function ModeRow({
+    screen,
+    mode,
+    maxSide,
+    isFirst,
+    isLast,
+    isMuted,
+    isSelected,
+    ...handlers
+}: ModeRowProps): ReactNode {
     const isCurrent = mode.id === screen.currentModeId;
     const isHidden = screen.hiddenModeIds.has(mode.id);
     const isSelecting = isSelected !== undefined;
@@ -65,18 +76,20 @@ export function ModeRow({ screen, mode, maxSide, isFirst, isLast, isSelected, ..
     }
 
     const renderContent = ({ pressed }: { pressed: boolean }): ReactNode => (
-        <View className={`min-h-[60px] flex-row items-center gap-3 px-4 py-2.5 ${pressed ? "bg-raised" : ""}`}>
+        <View className={`grow flex-row items-center gap-3 px-4 py-2 ${pressed ? "bg-raised" : ""}`}>
             {isSelecting ? (
                 <View className="w-8 items-center">
                     <Checkmark isChecked={isSelected} />
                 </View>
             ) : (
-                <ModeGlyph mode={mode} maxSide={maxSide} isCurrent={isCurrent} />
+                <ModeGlyph mode={mode} maxSide={maxSide} isCurrent={isCurrent && !isMuted} />
             )}
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                 <View className="max-w-full">
                     <View className="flex-row flex-wrap items-center gap-x-1.5">
-                        <AppText variant="rowTitle">{formatSize(mode)}</AppText>
+                        <AppText variant="rowTitle" tone={isMuted && !isHidden ? "secondary" : "default"}>
+                            {formatSize(mode)}
+                        </AppText>
                         {mode.interlaced && <InterlacedMarker />}
                     </View>
                     <AppText variant="caption" tone={isHidden ? "default" : "secondary"}>
@@ -88,24 +101,24 @@ export function ModeRow({ screen, mode, maxSide, isFirst, isLast, isSelected, ..
                         )}
                     </AppText>
                 </View>
-                <ModeLabelBadge mode={mode} customLabel={customLabel} isMuted={isHidden} />
+                <ModeLabelBadge mode={mode} customLabel={customLabel} isMuted={isHidden || isMuted} />
             </View>
-            {isCurrent && <Icon icon={Check} color="primary-text" />}
+            {isCurrent && <Icon icon={Check} color={isMuted ? "secondary" : "primary-text"} />}
         </View>
     );
 
     return (
         <View
             className={mergeClassNames(
-                "mx-4 flex-row items-center overflow-hidden border-x border-b border-border",
-                isCurrent ? "bg-primary/15" : "bg-card",
+                "mx-4 min-h-[62px] flex-row overflow-hidden border-x border-b border-border",
+                isCurrent && !isMuted ? "bg-primary/15" : "bg-card",
                 isFirst && "rounded-t-2xl border-t",
                 isLast && "rounded-b-2xl",
             )}
         >
             <Pressable
-                role={isSelecting ? "checkbox" : "button"}
-                aria-checked={isSelected}
+                role="button"
+                aria-selected={isSelected}
                 aria-label={joinDetails(
                     description,
                     customLabel ?? getDefaultLabel(mode),

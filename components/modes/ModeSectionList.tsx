@@ -7,6 +7,7 @@ import { SectionHeading } from "@/components/ui/Card";
 import { useContentPadding } from "@/components/ui/Page";
 import { buildModeSections } from "@/domain/modeSections";
 import type { ScreenView } from "@/domain/screenView";
+import { useConnection } from "@/hooks/useComputer";
 
 import { ModeRow, type ModeRowHandlers } from "./ModeRow";
 
@@ -46,6 +47,7 @@ export function ModeSectionList({
     ...handlers
 }: ModeSectionListProps): ReactNode {
     const { paddingBottom } = useContentPadding();
+    const isOffline = useConnection(screen.computerId).failure !== null;
     const list = useRef<FlashListRef<ListItem>>(null);
     useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
     const maxSide = screen.modes.reduce((side, mode) => Math.max(side, mode.width, mode.height), 1);
@@ -65,6 +67,7 @@ export function ModeSectionList({
                 maxSide={maxSide}
                 isFirst={item.isFirst}
                 isLast={item.isLast}
+                isMuted={isOffline}
                 isSelected={selectedModeIds?.has(item.mode.id)}
                 {...handlers}
             />

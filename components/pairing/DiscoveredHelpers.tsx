@@ -18,7 +18,7 @@ import { formatCount } from "@/lib/text";
 import type { DiscoveredHelper } from "@/types/adapters";
 
 const HELP_STEPS = [
-    "Start the helper on the computer with “npm run helper”.",
+    "Run “npm run helper” on the computer to start the helper.",
     "Connect this phone and the computer to the same Wi-Fi.",
     "Allow the helper through the computer’s firewall.",
     "Turn off any VPN on both.",
@@ -85,7 +85,7 @@ export function DiscoveredHelpers({
             {helpers.length === 0 && (
                 <Row
                     title="Searching…"
-                    subtitle="Computers that run the helper appear here"
+                    subtitle="Looking for the helper"
                     leading={
                         <IconTile tone="neutral">
                             <Spinner />

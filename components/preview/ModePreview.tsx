@@ -67,7 +67,7 @@ export function ModePreview({ screen, mode }: { screen: ScreenView; mode: Displa
                     />
                 }
             />
-            <View className="gap-1">
+            <View className="gap-2">
                 <MonitorPreview
                     mode={phase === "now" ? baseMode : mode}
                     comparedModes={comparedModes}

@@ -19,6 +19,8 @@ const TILE_GAP = 3;
 /** The smallest tiles that have room for a word, or for a size, under the number. */
 const MIN_CAPTION_TILE = { width: 40, height: 40 };
 const MIN_SIZE_CAPTION_WIDTH = 76;
+/** In a shorter tile the main screen's menu bar would touch the text. */
+const MIN_MENU_BAR_HEIGHT = 54;
 
 function getTileCaption({ screens, width, height }: ArrangementTile<ScreenView>): string | null {
     if (width < MIN_CAPTION_TILE.width || height < MIN_CAPTION_TILE.height) return null;
@@ -57,7 +59,9 @@ function Tile({ tile, isMuted, onPress }: TileProps): ReactNode {
                 onPress={() => onPress?.(screen)}
                 className="flex-1 items-center justify-center active:bg-white/15"
             >
-                {screen.isMain && <View className="absolute inset-x-1 top-1 h-1 rounded-full bg-white/80" />}
+                {screen.isMain && tile.height >= MIN_MENU_BAR_HEIGHT && (
+                    <View className="absolute inset-x-1 top-1 h-1 rounded-full bg-white/80" />
+                )}
                 <AppText
                     variant="rowTitle"
                     tone="onFill"

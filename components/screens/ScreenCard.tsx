@@ -34,7 +34,7 @@ export function ScreenCard({ screen, isMuted, onPress }: ScreenCardProps): React
             />
             {screen.cardChips.length > 0 && (
                 <Pressable accessible={false} onPress={onPress}>
-                    <View className="-mt-1 flex-row flex-wrap gap-x-2 px-4 pb-3">
+                    <View className="-mt-1 flex-row flex-wrap gap-x-1.5 px-4 pb-3">
                         <RecentChips screen={screen} chips={screen.cardChips} isMuted={isMuted} />
                     </View>
                 </Pressable>

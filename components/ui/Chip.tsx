@@ -5,7 +5,7 @@ import { Pressable, ScrollView, View } from "react-native";
 import { AppText } from "./AppText";
 import { GUTTER } from "./Page";
 
-const chipVariants = cva("min-h-9 justify-center rounded-full border px-3 py-1", {
+const chipVariants = cva("min-h-9 min-w-11 items-center justify-center rounded-full border px-3 py-1", {
     variants: {
         state: {
             default: "border-border bg-background",
@@ -36,7 +36,12 @@ export function Chip({ label, accessibilityLabel, onPress, isSelected = false, i
             className="max-w-full py-1 active:opacity-60"
         >
             <View className={chipVariants({ state: isSelected ? selectedState : "default" })}>
-                <AppText variant="label" tone={isMuted ? "secondary" : activeTone} numberOfLines={1}>
+                <AppText
+                    variant="label"
+                    tone={isMuted ? "secondary" : activeTone}
+                    numberOfLines={1}
+                    className="text-[13px]"
+                >
                     {label}
                 </AppText>
             </View>
@@ -51,7 +56,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 8, alignItems: "center" }}
+            contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 6, alignItems: "center" }}
         >
             {children}
         </ScrollView>

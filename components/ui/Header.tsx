@@ -38,7 +38,7 @@ export function HeaderBack(): ReactNode {
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: ReactNode }): ReactNode {
     return (
-        <View className="flex-1 pr-1">
+        <View className="flex-1 pr-2">
             <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
                 {title}
             </AppText>

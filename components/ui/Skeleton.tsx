@@ -13,7 +13,7 @@ export function Skeleton({
     children: ReactNode;
 }): ReactNode {
     const opacity = useSharedValue(1);
-    useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+    useEffect(() => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
     const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
     return (
         <Animated.View accessible role="progressbar" aria-label={accessibilityLabel} style={style}>

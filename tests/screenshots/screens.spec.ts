@@ -55,7 +55,7 @@ describeVariants(() => {
         await pressButton(page, /^Studio desktop/);
         await capture("screens-skeleton", "Connecting");
         fakeHelper.stop();
-        await capture("screens-offline-without-cache", "No modes saved yet");
+        await capture("screens-offline-without-cache", "Computer is offline");
     });
 
     test("Arrangements", async ({ page, openApp, fakeHelper, capture }) => {
