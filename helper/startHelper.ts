@@ -52,9 +52,11 @@ export async function startHelper(
 
     const identity = { helperId: stateFile.helperId, name: hostname().replace(/\..*/, "") || "Computer" };
     const pairingPolicy = createRandomCodePolicy(events);
+    // Of Node's own options only the memory limit is kept; one such as --inspect must not return at every login.
+    const nodeOptions = process.execArgv.filter((option) => option.startsWith("--max-semi-space-size="));
     const launchAtLogin = createLaunchAtLogin({
         executablePath: process.execPath,
-        arguments: [__filename, ...formatLoginArguments(options)],
+        arguments: [...nodeOptions, __filename, ...formatLoginArguments(options)],
     });
     const core = createHelperCore({
         identity,

@@ -118,6 +118,18 @@ test("a client revoked between authenticate and its first signature cannot apply
     expect(helper.getModeIds()).toEqual(INITIAL_MODE_IDS);
 });
 
+test("a flood of requests from one client delays another by at most 16 of them", async () => {
+    const [floodingClient, otherClient] = [await helper.connect(), await helper.connect()];
+    helper.controls.setDelay(10);
+    for (let index = 0; index < 100; index++) await floodingClient.send(APPLY);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await otherClient.send({ ...APPLY, screenId: "s3" });
+    await jest.advanceTimersByTimeAsync(17 * 10);
+
+    expect(helper.getModeIds()[2]).toBe(SMALL_MODE.modeId);
+});
+
 test("a change of the wall clock does not affect a session", async () => {
     const client = await helper.connect();
 

@@ -20,12 +20,15 @@ import { hmacSha256 } from "./hmacSha256";
 import { type PairingContext, startPairingAttempt } from "./pairingAttempt";
 import type { ConnectionHandlers, HelperIdentity, ReportError, Session, Transport } from "./types";
 
+/** Beyond this, a connection is not read, so that one client can neither fill the memory nor starve the others. */
+const MAX_PENDING_REQUEST_COUNT = 16;
+
 export interface ConnectionContext extends PairingContext {
     identity: HelperIdentity;
     reportError: ReportError;
     onSessionStart(session: Session): void;
     onSessionEnd(session: Session): void;
-    /** Not awaited before the next frame, so a slow request never delays a heartbeat. */
+    /** Runs concurrently with later messages, so a slow request does not delay a heartbeat. */
     onMessage(session: Session, message: AppMessage | UnknownMessage): Promise<void>;
 }
 
@@ -34,6 +37,7 @@ export function startConnection(context: ConnectionContext, transport: Transport
     const nonce = createNonce(randomBytes);
     const hello: Hello = { type: "hello", protocolVersion: PROTOCOL_VERSION, ...context.identity, nonce };
     const enqueueFrame = createSerialQueue();
+    const pendingRequests = new Set<Promise<unknown>>();
     let handleFrame: (text: string) => void | Promise<void> = handleOpeningFrame;
     let activeSession: Session | undefined;
     let isClosed = false;
@@ -83,6 +87,15 @@ export function startConnection(context: ConnectionContext, transport: Transport
         return client.pairingSecret;
     }
 
+    async function trackRequest(request: Promise<void>): Promise<void> {
+        const completion = request.catch(closeWithError).then((): unknown => pendingRequests.delete(completion));
+        pendingRequests.add(completion);
+        if (pendingRequests.size < MAX_PENDING_REQUEST_COUNT) return;
+        transport.setPaused?.(true);
+        await Promise.race(pendingRequests);
+        transport.setPaused?.(false);
+    }
+
     function startAuthentication({ clientId, nonce: appNonce }: Authenticate): void {
         const pairingSecret = getPairingSecret(clientId);
         const codec = createFrameCodec({ role: "helper", hmacSha256, pairingSecret, helperNonce: nonce, appNonce });
@@ -104,7 +117,7 @@ export function startConnection(context: ConnectionContext, transport: Transport
                 transport.onAuthenticated?.();
                 context.onSessionStart(session);
             }
-            context.onMessage(session, message).catch(closeWithError);
+            await trackRequest(context.onMessage(session, message));
         };
     }
 

@@ -1,4 +1,6 @@
-import type { ScreensMessage, SerialQueue, Trial } from "@rezmote/protocol";
+import { isDeepStrictEqual } from "node:util";
+
+import type { Screen, ScreensMessage, SerialQueue, Trial } from "@rezmote/protocol";
 
 import type { DisplayController } from "../display/types";
 import type { ReportError, Session } from "./types";
@@ -25,8 +27,8 @@ export interface ScreensPublisher {
 
 export function createScreensPublisher(options: ScreensPublisherOptions): ScreensPublisher {
     const { display, enqueue, getTrial, reportError } = options;
-    /** The JSON of the screens that each session last received; null while it is owed a listing. */
-    const viewsBySession = new Map<Session, string | null>();
+    /** The screens that each session last received; null while it is owed a listing. */
+    const viewsBySession = new Map<Session, Screen[] | null>();
     let unsubscribe: (() => void) | undefined;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let isRefreshQueued = false;
@@ -59,10 +61,9 @@ export function createScreensPublisher(options: ScreensPublisherOptions): Screen
         const message = await readScreens().catch(handleReadFailure);
         if (!message) return;
         isReadFailing = false;
-        const view = JSON.stringify(message.screens);
         for (const [session, previousView] of viewsBySession) {
-            if (previousView === view) continue;
-            viewsBySession.set(session, view);
+            if (isDeepStrictEqual(previousView, message.screens)) continue;
+            viewsBySession.set(session, message.screens);
             session.send(message);
         }
     }

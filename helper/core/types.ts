@@ -6,6 +6,8 @@ export interface Transport {
     close(closeCode: number): void;
     /** Called once, when the peer's first signature has verified. */
     onAuthenticated?(): void;
+    /** Stops or resumes reading from the peer. */
+    setPaused?(isPaused: boolean): void;
 }
 
 /** The events that a transport reports to the connection logic. */

@@ -115,6 +115,15 @@ test("a client that never reads is closed once 16 MiB are queued", async () => {
     expect(await (await connectPairedClient()).sendHeartbeat()).toEqual(HEARTBEAT_ACK);
 });
 
+test("a burst of requests is read to its end and answered in order", async () => {
+    const client = await connectPairedClient();
+    const requestIds = Array.from({ length: 1000 }, (_, index) => `r${index}`);
+
+    for (const requestId of requestIds) await client.send({ type: "endTrial", requestId, commit: true });
+
+    for (const requestId of requestIds) expect((await client.receive("trialResult")).requestId).toBe(requestId);
+});
+
 test.each([{ origin: "https://example.com" }, { headers: { Host: "example.com" } }])(
     "%j gets HTTP 403",
     async (options) => {

@@ -60,6 +60,7 @@ export async function startWebSocketServer(options: ServerOptions): Promise<Runn
                 enforceQueueLimit();
             },
             close: (closeCode) => webSocket.close(closeCode),
+            setPaused: (isPaused) => (isPaused ? webSocket.pause() : webSocket.resume()),
             onAuthenticated: () => handshakeLimiter.remove(socket),
         });
 

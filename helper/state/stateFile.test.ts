@@ -1,7 +1,7 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { setUpTestDirectory } from "../../tests/support/testDirectory";
 import { openStateFile } from "./stateFile";
 
 const FIXTURE = readFileSync(path.join(__dirname, "state.v1.fixture.json"), "utf8");
@@ -12,15 +12,14 @@ const CLIENT = {
     pairedAt: "2027-01-04T09:30:00.000Z",
 };
 
+const testDirectory = setUpTestDirectory();
 let directory;
 let filePath;
 
 beforeEach(() => {
-    directory = mkdtempSync(path.join(tmpdir(), "rezmote-state-"));
+    directory = testDirectory.path;
     filePath = path.join(directory, "state.json");
 });
-
-afterEach(() => rmSync(directory, { recursive: true, force: true }));
 
 test.each([
     ["as written", FIXTURE],

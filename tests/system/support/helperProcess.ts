@@ -3,10 +3,13 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { scripts } from "../../../helper/package.json";
 import { createWebSocketOpener, type OpenSocket } from "../../support/protocolClient";
 import { type Environment, stopProcess, waitUntil } from "./session";
 
-export const HELPER_DIRECTORY = path.resolve(__dirname, "../../../helper");
+/** The options that `npm run helper` passes to Node. */
+const NODE_OPTIONS = scripts.start.split(" ").filter((word) => word.startsWith("--"));
+const HELPER_DIRECTORY = path.resolve(__dirname, "../../../helper");
 export const LOOPBACK_ARGUMENTS = ["--host", "127.0.0.1", "--no-advertise"];
 
 export interface CommandResult {
@@ -74,7 +77,7 @@ export async function startHelperProcess(
     const stateDirectory = options.stateDirectory ?? (await mkdtemp(path.join(tmpdir(), "rezmote-state-")));
     const stateArguments = ["--state-directory", stateDirectory];
     const [command, ...commandArguments] = [
-        ...[...wrapperCommand, process.execPath, getHelperBundlePath()],
+        ...[...wrapperCommand, process.execPath, ...NODE_OPTIONS, getHelperBundlePath()],
         ...[...stateArguments, "--port", String(options.port ?? 0), ...networkArguments, ...extraArguments],
     ];
     const child = spawn(command!, commandArguments, { env: environment });
