@@ -24,6 +24,19 @@ test.each([
     expect(openTestSocket(address).url).toBe(expectedUrl);
 });
 
+test("sends the origin that the helper requires", () => {
+    openTestSocket("my_pc.local");
+    expect(nativeModule.connect.mock.lastCall[2].headers).toEqual({ Origin: "http://my_pc.local:47630" });
+});
+
+test("fails an address with a zone id without calling native code", async () => {
+    const closeCode = await new Promise((onClose) => {
+        openWebSocket({ address: "fe80::24%wlan0", port: 47630 }, { onMessage: jest.fn(), onClose });
+    });
+    expect(closeCode).toBe(1006);
+    expect(nativeModule.connect).not.toHaveBeenCalled();
+});
+
 test("delivers a text frame", () => {
     const { handlers, emitEvent } = openTestSocket();
     emitEvent("Open");
