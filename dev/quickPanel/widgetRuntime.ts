@@ -29,7 +29,7 @@ async function buildRuntime(platform: WidgetPlatform): Promise<string> {
 }
 
 /** Returns the source string into which the app's Babel configuration turns the layout. */
-async function compileLayout(platform: WidgetPlatform): Promise<string> {
+export async function compileLayout(platform: WidgetPlatform): Promise<string> {
     const caller = { name: "metro", platform, engine: "hermes", isDev: false, supportsReactCompiler: true };
     const layoutPath = path.join(REPOSITORY_ROOT, `widgets/quickPanelLayout.${platform}.tsx`);
     const result = await transformFileAsync(layoutPath, { cwd: REPOSITORY_ROOT, envName: "production", caller });
