@@ -9,7 +9,7 @@ import type { ConnectionStatus } from "@/stores/runtimeRecords";
 
 const STATUS_STYLES: Record<ConnectionStatus, { text: string; dotClassName: string }> = {
     online: { text: "Online", dotClassName: "bg-success" },
-    connecting: { text: "Connecting", dotClassName: "bg-accent" },
+    connecting: { text: "Connecting", dotClassName: "bg-accent-fill" },
     offline: { text: "Offline", dotClassName: "bg-icon" },
     needsPairing: { text: "Pair again", dotClassName: "bg-error" },
 };

@@ -63,7 +63,7 @@ export function LabelForm({ screen, mode }: { screen: ScreenView; mode: DisplayM
                     />
                     <Row
                         title="Hide this mode"
-                        subtitle={mode.id === screen.currentModeId ? "It stays listed while it is in use" : undefined}
+                        subtitle={mode.id === screen.currentModeId ? "Still listed while in use" : undefined}
                         trailing={
                             <Toggle
                                 accessibilityLabel="Hide this mode"

@@ -97,7 +97,7 @@ export function ModeRow({
                             rate,
                             formatAspectRatio(mode),
                             mode.isHiDpi && formatDensity(mode),
-                            isHidden && "Hidden",
+                            isHidden && isSelecting && "Hidden",
                         )}
                     </AppText>
                 </View>
@@ -110,12 +110,12 @@ export function ModeRow({
     return (
         <View
             className={mergeClassNames(
-                "mx-4 min-h-[62px] flex-row overflow-hidden border-x border-b border-border",
-                isCurrent && !isMuted ? "bg-primary/15" : "bg-card",
+                "mx-4 min-h-[62px] flex-row overflow-hidden border-x border-b border-border bg-card",
                 isFirst && "rounded-t-2xl border-t",
                 isLast && "rounded-b-2xl",
             )}
         >
+            {isCurrent && !isMuted && <View className="absolute inset-0 bg-primary/10" />}
             <Pressable
                 role="button"
                 aria-selected={isSelected}

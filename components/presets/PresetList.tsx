@@ -54,7 +54,7 @@ export function PresetList({ computerId, screens, isMuted }: PresetListProps): R
                 })}
                 <Row
                     title="Save current modes"
-                    subtitle={presets.length === 0 ? "Switch several screens in one go" : undefined}
+                    subtitle={presets.length === 0 ? "Switch screens together" : undefined}
                     leading={
                         <IconTile tone="neutral">
                             <Icon icon={Plus} />

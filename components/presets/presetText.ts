@@ -12,7 +12,8 @@ export function describeStep(step: PresetStep): string {
     const { screen, mode } = step;
     const modeText = formatModeSummary(mode, screen.modes);
     if (step.status === "unchanged") return `Stays at ${modeText}`;
-    return `${formatModeSummary(screen.currentMode, screen.modes)} → ${modeText}`;
+    // No-break spaces make a narrow row wrap after the arrow.
+    return `${formatModeSummary(screen.currentMode, screen.modes)} → ${modeText.replaceAll(" ", "\u00a0")}`;
 }
 
 /** Names the first missing screen or mode, or counts the screens that change. */

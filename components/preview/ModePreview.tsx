@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { ModeLabelBadge } from "@/components/modes/ModeLabelBadge";
-import { Badge } from "@/components/ui/Badge";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { SHEET_PADDING, SheetHeading } from "@/components/ui/Sheet";
@@ -74,10 +74,14 @@ export function ModePreview({ screen, mode }: { screen: ScreenView; mode: Displa
                     size={fitMonitorSize(comparedModes, maxPreviewSize)}
                     accessibilityLabel={`Preview. ${caption}`}
                 />
-                <View
-                    className={`min-h-11 flex-row flex-wrap items-center gap-x-2 ${isCurrent ? "justify-center" : "justify-between"}`}
-                >
-                    <Badge text={caption} tone="primary" />
+                <View className="min-h-11 flex-row items-center gap-2">
+                    <AppText
+                        variant="label"
+                        tone="primary"
+                        className={`flex-1 font-inter-semibold ${isCurrent ? "text-center" : ""}`}
+                    >
+                        {caption}
+                    </AppText>
                     {!isCurrent && <PhaseSwitch phase={phase} onChange={setPhase} />}
                 </View>
                 <ModeDetails mode={mode} siblingModes={screen.modes} />

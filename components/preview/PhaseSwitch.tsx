@@ -16,7 +16,7 @@ export function usePhase(): [Phase, (phase: Phase) => void] {
 
 export function PhaseSwitch({ phase, onChange }: { phase: Phase; onChange(phase: Phase): void }): ReactNode {
     return (
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-1.5">
             <Chip label="Now" isSelected={phase === "now"} onPress={() => onChange("now")} />
             <Chip label="After" isSelected={phase === "after"} onPress={() => onChange("after")} />
         </View>

@@ -31,7 +31,7 @@ export function TrialControls({ trial, title }: { trial: ActiveTrial; title: str
                 </AppText>
             </View>
             <View className="h-1.5 overflow-hidden rounded-full bg-raised">
-                <View className="h-full rounded-full bg-accent" style={{ width: `${remainingFraction * 100}%` }} />
+                <View className="h-full rounded-full bg-accent-fill" style={{ width: `${remainingFraction * 100}%` }} />
             </View>
             {!isOnline && (
                 <AppText tone="secondary">Reconnecting. The computer goes back by itself if time runs out.</AppText>

@@ -19,7 +19,7 @@ const TILE_GAP = 3;
 /** The smallest tiles that have room for a word, or for a size, under the number. */
 const MIN_CAPTION_TILE = { width: 40, height: 40 };
 const MIN_SIZE_CAPTION_WIDTH = 76;
-/** In a shorter tile the main screen's menu bar would touch the text. */
+/** In a shorter tile the main screen's menu bar would touch the number above its caption. */
 const MIN_MENU_BAR_HEIGHT = 54;
 
 function getTileCaption({ screens, width, height }: ArrangementTile<ScreenView>): string | null {
@@ -41,6 +41,7 @@ function Tile({ tile, isMuted, onPress }: TileProps): ReactNode {
     const { colors } = useTheme();
     const [screen] = tile.screens;
     const caption = getTileCaption(tile);
+    const hasMenuBar = screen.isMain && (caption !== "Main" || tile.height >= MIN_MENU_BAR_HEIGHT);
     const mainVariant = isMuted ? "grey" : "vivid";
     const otherVariant = isMuted ? "dimGrey" : "dim";
     const borderColor = screen.isMain && !isMuted ? colors["primary-text"] : `${colors.icon}99`;
@@ -59,9 +60,7 @@ function Tile({ tile, isMuted, onPress }: TileProps): ReactNode {
                 onPress={() => onPress?.(screen)}
                 className="flex-1 items-center justify-center active:bg-white/15"
             >
-                {screen.isMain && tile.height >= MIN_MENU_BAR_HEIGHT && (
-                    <View className="absolute inset-x-1 top-1 h-1 rounded-full bg-white/80" />
-                )}
+                {hasMenuBar && <View className="absolute inset-x-1 top-[3px] h-[3px] rounded-full bg-white/80" />}
                 <AppText
                     variant="rowTitle"
                     tone="onFill"

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText } from "./AppText";
 
 const badgeVariants = cva("max-w-full shrink rounded-full px-2.5 py-[3px]", {
-    variants: { tone: { default: "bg-raised", primary: "bg-primary/15", accent: "bg-accent/15" } },
+    variants: { tone: { default: "bg-raised", primary: "bg-primary/15", accent: "bg-accent-fill/15" } },
 });
 
 export type BadgeTone = "default" | "primary" | "accent";

@@ -10,7 +10,7 @@ import { Button } from "./Button";
 import { Icon } from "./Icon";
 
 const bannerVariants = cva("gap-3 rounded-2xl border px-4 py-3", {
-    variants: { tone: { accent: "border-accent/40 bg-accent/10", error: "border-error/40 bg-error/10" } },
+    variants: { tone: { accent: "border-accent-fill/40 bg-accent-fill/10", error: "border-error/40 bg-error/10" } },
 });
 
 interface BannerProps {
@@ -36,7 +36,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
                     {message ? <AppText tone="secondary">{message}</AppText> : null}
                 </View>
             </View>
-            {action && <Button variant="secondary" shape="compact" {...action} />}
+            {action && (
+                <Button variant="secondary" shape="compact" className="border border-border bg-card" {...action} />
+            )}
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useCloseRoute } from "@/hooks/useAppNavigation";
 
@@ -10,6 +10,8 @@ import { IconButton } from "./IconButton";
 export const HEADER_HEIGHT = 72;
 /** Header text stops growing here, so that it leaves room for the content at large text sizes. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
+
+const NARROW_WINDOW_WIDTH = 360;
 
 /** `footer` holds controls that stay with the header, above its border. */
 export function Header({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactNode {
@@ -37,9 +39,15 @@ export function HeaderBack(): ReactNode {
 }
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: ReactNode }): ReactNode {
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     return (
         <View className="flex-1 pr-2">
-            <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+            <AppText
+                variant={isNarrow ? "heading" : "title"}
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
                 {title}
             </AppText>
             {typeof subtitle === "string" ? (

@@ -104,6 +104,7 @@ describeVariants(() => {
         await openDesk();
         await openComputer(page);
         await pressButton(page, CHIP_720P);
+        await capture("trial-offer", "Try for 15 s");
         await pressButton(page, "Try for 15 s");
         await capture("trial", "Keep this mode?");
         await page.mouse.click(10, 10);
