@@ -1,7 +1,6 @@
 import { homedir } from "node:os";
 import path from "node:path";
 
-import { DEFAULT_PORT } from "@rezmote/protocol";
 import { InvalidArgumentError } from "commander";
 import envPaths from "env-paths";
 
@@ -54,13 +53,10 @@ export function parseDirectory(text: string): string {
 /** The arguments that start a helper with the same `options` and pairing closed. */
 export function formatLoginArguments(options: HelperOptions): string[] {
     const { host, port, advertise, stateDirectory, allowOrigin = [] } = options;
-    // Windows limits the command to 260 characters. Elsewhere the default depends on variables that a login may lack.
-    const isDirectoryImplied = process.platform === "win32" && stateDirectory === DEFAULT_STATE_DIRECTORY;
     return [
         "--no-pairing",
-        ...(isDirectoryImplied ? [] : ["--state-directory", stateDirectory]),
+        ...["--state-directory", stateDirectory, "--port", String(port)],
         ...(host === undefined ? [] : ["--host", host]),
-        ...(port === DEFAULT_PORT ? [] : ["--port", String(port)]),
         ...(advertise ? [] : ["--no-advertise"]),
         ...allowOrigin.flatMap((origin) => ["--allow-origin", origin]),
     ];

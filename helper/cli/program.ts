@@ -4,8 +4,14 @@ import { Command } from "commander";
 import { openHelperControl } from "../control/openHelperControl";
 import { version } from "../package.json";
 import { runApply, runList, runListClients, runPair, runRevoke } from "./commands";
-import { collectOrigin, DEFAULT_STATE_DIRECTORY, type HelperOptions } from "./options";
-import { parseDirectory, parseHost, parsePort } from "./options";
+import {
+    collectOrigin,
+    DEFAULT_STATE_DIRECTORY,
+    type HelperOptions,
+    parseDirectory,
+    parseHost,
+    parsePort,
+} from "./options";
 import { runStart } from "./runStart";
 
 const EXAMPLES = `

@@ -13,8 +13,15 @@ import {
     PROTOCOL_VERSION,
     ProtocolError,
 } from "@rezmote/protocol";
-import type { AppMessage, Authenticate, Hello, PairFailure, PairRequest } from "@rezmote/protocol";
-import type { PairSuccess, UnknownMessage } from "@rezmote/protocol";
+import type {
+    AppMessage,
+    Authenticate,
+    Hello,
+    PairFailure,
+    PairRequest,
+    PairSuccess,
+    UnknownMessage,
+} from "@rezmote/protocol";
 
 import { hmacSha256 } from "./hmacSha256";
 import { type PairingContext, startPairingAttempt } from "./pairingAttempt";

@@ -19,7 +19,7 @@ const stateSchema = z.object({
             clientId: z.guid(),
             name: z.string(),
             pairingSecret: createHexSchema(32),
-            pairedAt: z.iso.datetime(),
+            pairedAt: z.iso.datetime({ offset: true }),
         }),
     ),
 });
