@@ -1,10 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { Toaster } from "sonner-native";
 
 import { WriteFailureFeedback } from "@/components/feedback/StorageFeedback";
 import { SwitchFeedback } from "@/components/feedback/SwitchFeedback";
+import { ToastHost } from "@/components/ui/Toast";
 import { ThemeProvider, useTheme } from "@/context/ThemeContext";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useForegroundTracking } from "@/hooks/useForegroundTracking";
@@ -29,7 +29,7 @@ export function AppShell({ initialUrl }: { initialUrl: string | null }): ReactNo
             <ErrorBoundary FallbackComponent={ErrorScreen} onReset={() => setStartUrl(null)}>
                 <Navigator initialUrl={startUrl} />
             </ErrorBoundary>
-            <Toaster position="bottom-center" visibleToasts={1} swipeToDismissDirection="left" />
+            <ToastHost />
             <SwitchFeedback />
             <WriteFailureFeedback />
         </ThemeProvider>

@@ -28,7 +28,8 @@ const MIN_HEIGHT_FOR_ICON = 760;
 export function PairingCodeScreen({ navigation, route: { params: helper } }: RouteProps<"PairingCode">): ReactNode {
     const { stores, pairing } = useServices();
     const openComputer = useOpenComputer();
-    const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+    const { height, fontScale } = useWindowDimensions();
+    const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
     const lockout = useRecord(stores.pairingLockouts, ({ helperId }) => helperId === helper.helperId);
     const lockoutSeconds = useCountdown(lockout?.deadline);
     const [result, setResult] = useState<PairingResult | null>(null);

@@ -25,14 +25,20 @@ export function formatLastSeen(lastSeenAt: number): string {
 interface StatusLineProps {
     status: ConnectionStatus;
     detail: string | null;
+    /** Keeps the text to one line and this scale, for a header. */
     maxFontScale?: number;
 }
 
-export function StatusLine({ status, detail, maxFontScale = 2 }: StatusLineProps): ReactNode {
+export function StatusLine({ status, detail, maxFontScale }: StatusLineProps): ReactNode {
     return (
         <View className="flex-row items-center gap-1.5">
             <View className={`h-2 w-2 rounded-full ${STATUS_STYLES[status].dotClassName}`} />
-            <AppText tone="secondary" numberOfLines={1} maxFontSizeMultiplier={maxFontScale} className="shrink">
+            <AppText
+                tone="secondary"
+                numberOfLines={maxFontScale ? 1 : 2}
+                maxFontSizeMultiplier={maxFontScale ?? 2}
+                className="shrink"
+            >
                 {formatStatus(status, detail)}
             </AppText>
         </View>

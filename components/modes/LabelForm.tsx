@@ -2,10 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { DisplayMode } from "@rezmote/protocol";
 import { useState, type ReactNode } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button, ButtonRow } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { FormGuard } from "@/components/ui/FormGuard";
 import { Row } from "@/components/ui/Row";
@@ -73,7 +72,7 @@ export function LabelForm({ screen, mode }: { screen: ScreenView; mode: DisplayM
                         }
                     />
                 </RowGroup>
-                <View className="flex-row flex-wrap gap-3">
+                <ButtonRow>
                     <Button
                         variant="secondary"
                         label="Reset to default"
@@ -82,7 +81,7 @@ export function LabelForm({ screen, mode }: { screen: ScreenView; mode: DisplayM
                         className="grow"
                     />
                     <Button label="Save" onPress={submit} className="grow-[5]" />
-                </View>
+                </ButtonRow>
             </Sheet>
             <FormGuard isDirty={isDirty} isFinished={isFinished} />
         </>

@@ -118,8 +118,9 @@ export function ModeRow({
             {isCurrent && !isMuted && <View className="absolute inset-0 bg-primary/10" />}
             <Pressable
                 role="button"
-                aria-selected={isSelected}
-                aria-label={joinDetails(
+                // This Pressable is a native button, which does not read the aria-* aliases.
+                accessibilityState={{ selected: isSelected }}
+                accessibilityLabel={joinDetails(
                     description,
                     customLabel ?? getDefaultLabel(mode),
                     isCurrent && "Current",

@@ -1,10 +1,9 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { BottomBar } from "@/components/ui/BottomBar";
-import { Button } from "@/components/ui/Button";
+import { Button, ButtonRow } from "@/components/ui/Button";
 import { showToast } from "@/components/ui/Toast";
 import { useServices } from "@/context/ServicesContext";
 import type { ScreenView } from "@/domain/screenView";
@@ -35,23 +34,23 @@ export function SelectionBar({ screen, selectedModeIds, onDone }: SelectionBarPr
 
     return (
         <BottomBar>
-            <View className="flex-row gap-3">
+            <ButtonRow>
                 <Button
                     variant="secondary"
                     icon={Eye}
                     label="Unhide"
                     isDisabled={hiddenIds.length === 0}
                     onPress={() => setHidden(hiddenIds, false)}
-                    className="flex-1"
+                    className="grow"
                 />
                 <Button
                     icon={EyeOff}
                     label="Hide"
                     isDisabled={shownIds.length === 0}
                     onPress={() => setHidden(shownIds, true)}
-                    className="flex-1"
+                    className="grow"
                 />
-            </View>
+            </ButtonRow>
         </BottomBar>
     );
 }

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { ModeLabelBadge } from "@/components/modes/ModeLabelBadge";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button, ButtonRow } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { SHEET_PADDING, SheetHeading } from "@/components/ui/Sheet";
 import { TRIAL_TIMEOUT_MS } from "@/constants/timing";
@@ -91,7 +91,7 @@ export function ModePreview({ screen, mode }: { screen: ScreenView; mode: Displa
             ) : (
                 <>
                     <ApplyNotice request={request} status={status} />
-                    <View className="flex-row flex-wrap gap-3">
+                    <ButtonRow>
                         <Button
                             variant="secondary"
                             label={`Try for ${TRIAL_TIMEOUT_MS / 1000} s`}
@@ -107,7 +107,7 @@ export function ModePreview({ screen, mode }: { screen: ScreenView; mode: Displa
                             onPress={() => start("apply")}
                             className="grow-[5]"
                         />
-                    </View>
+                    </ButtonRow>
                 </>
             )}
         </>

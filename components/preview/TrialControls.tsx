@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText, TABULAR_FIGURES } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button, ButtonRow } from "@/components/ui/Button";
 import { TRIAL_TIMEOUT_MS } from "@/constants/timing";
 import { useServices } from "@/context/ServicesContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -36,23 +36,23 @@ export function TrialControls({ trial, title }: { trial: ActiveTrial; title: str
             {!isOnline && (
                 <AppText tone="secondary">Reconnecting. The computer goes back by itself if time runs out.</AppText>
             )}
-            <View className="flex-row gap-3">
+            <ButtonRow>
                 <Button
                     variant="secondary"
                     label="Revert"
                     isDisabled={isDecided}
                     isLoading={decision === "revert" && remainingSeconds > 0}
                     onPress={() => trials.endTrial(computerId, "revert")}
-                    className="flex-1"
+                    className="grow"
                 />
                 <Button
                     label="Keep"
                     isDisabled={isDecided}
                     isLoading={decision === "keep" && remainingSeconds > 0}
                     onPress={() => trials.endTrial(computerId, "keep")}
-                    className="flex-1"
+                    className="grow"
                 />
-            </View>
+            </ButtonRow>
         </View>
     );
 }

@@ -13,7 +13,7 @@ export type BadgeTone = "default" | "primary" | "accent";
 export function Badge({ text, tone = "default" }: { text: string; tone?: BadgeTone }): ReactNode {
     return (
         <View className={badgeVariants({ tone })}>
-            <AppText variant="badge" tone={tone} numberOfLines={1}>
+            <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {text}
             </AppText>
         </View>

@@ -1,7 +1,7 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import type { ColorToken } from "@/context/ThemeContext";
 import { mergeClassNames } from "@/lib/classNames";
@@ -73,4 +73,9 @@ export function Button(props: ButtonProps): ReactNode {
             </AppText>
         </Pressable>
     );
+}
+
+/** Buttons side by side, or stacked when large text needs the width. Give each a `grow` class. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+    return <View className="flex-row flex-wrap gap-3">{children}</View>;
 }

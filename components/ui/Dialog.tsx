@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { ThemeScope } from "@/context/ThemeContext";
 
@@ -11,11 +13,31 @@ interface DialogProps {
     children: ReactNode;
 }
 
+const FADE_IN = FadeIn.duration(150);
+
+/** On iOS a Modal is a view controller, and the app freezes if it opens or closes during a navigation transition. */
+function DialogWindow({ onCancel, children }: Pick<DialogProps, "onCancel" | "children">): ReactNode {
+    if (Platform.OS === "ios") {
+        return (
+            <FullWindowOverlay>
+                <Animated.View entering={FADE_IN} onAccessibilityEscape={onCancel} style={{ flex: 1 }}>
+                    {children}
+                </Animated.View>
+            </FullWindowOverlay>
+        );
+    }
+    return (
+        <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onCancel}>
+            {children}
+        </Modal>
+    );
+}
+
 /** A centred card over a backdrop, shown while it is mounted. */
 export function Dialog({ onCancel, isBackdropLocked, children }: DialogProps): ReactNode {
     const { top, bottom } = useSafeAreaInsets();
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onCancel}>
+        <DialogWindow onCancel={onCancel}>
             <ThemeScope>
                 <View className="absolute inset-0 bg-black/70" />
                 <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -37,6 +59,6 @@ export function Dialog({ onCancel, isBackdropLocked, children }: DialogProps): R
                     </ScrollView>
                 </KeyboardAvoidingView>
             </ThemeScope>
-        </Modal>
+        </DialogWindow>
     );
 }

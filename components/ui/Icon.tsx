@@ -16,5 +16,5 @@ export function Icon({ icon: Glyph, color = "text", size = 20 }: IconProps): Rea
 }
 
 export function Spinner({ color = "secondary" }: { color?: ColorToken }): ReactNode {
-    return <ActivityIndicator role="progressbar" aria-label="Waiting" color={useTheme().colors[color]} />;
+    return <ActivityIndicator role="progressbar" accessibilityLabel="Waiting" color={useTheme().colors[color]} />;
 }

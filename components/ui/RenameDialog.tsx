@@ -8,7 +8,7 @@ import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { optionalNameSchema, requiredNameSchema } from "@/domain/formSchemas";
 
 import { AppText } from "./AppText";
-import { Button } from "./Button";
+import { Button, ButtonRow } from "./Button";
 import { Dialog } from "./Dialog";
 import { TextField } from "./TextField";
 
@@ -51,10 +51,10 @@ export function RenameDialog({ title, currentName, defaultName, onSave, onClose 
                 returnKeyType="done"
                 onSubmitEditing={() => submit()}
             />
-            <View className="flex-row gap-3">
-                <Button variant="secondary" label="Cancel" onPress={onClose} className="flex-1" />
-                <Button label="Save" onPress={submit} className="flex-1" />
-            </View>
+            <ButtonRow>
+                <Button variant="secondary" label="Cancel" onPress={onClose} className="grow" />
+                <Button label="Save" onPress={submit} className="grow" />
+            </ButtonRow>
         </Dialog>
     );
 }

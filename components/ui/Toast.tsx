@@ -2,8 +2,9 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { toast } from "sonner-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+import { toast, Toaster } from "sonner-native";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -42,6 +43,22 @@ function Toast({ tone, message, action }: ToastProps): ReactNode {
                 />
             )}
         </View>
+    );
+}
+
+/** The library's own iOS overlay is modal to VoiceOver, which would hide the whole app behind each toast. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactNode {
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+export function ToastHost(): ReactNode {
+    return (
+        <Toaster
+            position="bottom-center"
+            visibleToasts={1}
+            swipeToDismissDirection="left"
+            ToasterOverlayWrapper={Platform.OS === "ios" ? NonModalOverlay : undefined}
+        />
     );
 }
 

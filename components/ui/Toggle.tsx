@@ -14,11 +14,14 @@ export function Toggle({ accessibilityLabel, value, onChange, isDisabled }: Togg
     const { colors } = useTheme();
     return (
         <Switch
-            aria-label={accessibilityLabel}
+            // Switch passes its props straight to a native view, which does not read the aria-* aliases.
+            accessibilityLabel={accessibilityLabel}
             value={value}
             onValueChange={onChange}
             disabled={isDisabled}
             hitSlop={8}
+            // On iOS the default is flex-start, which would pin it to the top of a row.
+            style={{ alignSelf: "center" }}
             thumbColor={colors["on-fill"]}
             trackColor={{ false: colors.icon, true: colors["primary-fill"] }}
         />
