@@ -23,6 +23,12 @@ const commonOptions = {
     ],
 };
 
+/** The presets leave out the React Compiler, which Metro runs on the project's own files. */
+const createCompilerTransform = (platform) => [
+    "babel-jest",
+    { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+];
+
 /** `*.test.tsx` files render components, once under each platform's preset. */
 const createPlatformProject = (platform) => ({
     ...commonOptions,
@@ -31,7 +37,7 @@ const createPlatformProject = (platform) => ({
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: { "\\.mjs$": "babel-jest", "^(?!.*node_modules).*\\.tsx?$": createCompilerTransform(platform) },
     moduleNameMapper: { ...commonOptions.moduleNameMapper, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
 });
 

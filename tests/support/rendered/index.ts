@@ -1,0 +1,6 @@
+export * from "./launchApp";
+export * from "./actions";
+export * from "./device";
+export { takeConsoleMessages } from "./environment";
+export * from "./queries";
+export * from "./records";
