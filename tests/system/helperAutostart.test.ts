@@ -1,12 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { createServer } from "node:net";
 import path from "node:path";
 
 import { attemptPairing, connectClient } from "../support/protocolClient";
 import { setUpTestDirectory } from "../support/testDirectory";
 import { waitUntil } from "./support/displayServers";
+import { findFreePort } from "./support/helperProcess";
 import { setUpHelperSuite } from "./support/helperSuite";
 
 const suite = setUpHelperSuite();
@@ -15,14 +15,6 @@ const directory = setUpTestDirectory();
 let stopLaunchedHelper;
 
 afterEach(() => stopLaunchedHelper?.());
-
-async function findFreePort() {
-    const server = createServer().listen(0, "127.0.0.1");
-    await once(server, "listening");
-    const { port } = server.address();
-    await once(server.close(), "close");
-    return port;
-}
 
 /** Enables the entry from a phone, stops that helper, and has GLib execute the entry as a desktop does at login. */
 async function restartThroughAutostart(beforeStop = async (_helper) => {}) {

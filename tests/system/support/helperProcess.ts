@@ -1,5 +1,7 @@
 import { type ChildProcess, execFile, execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
+import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -62,6 +64,15 @@ export function runHelperCommand(environment: Environment, ...commandArguments: 
             resolve({ exitCode: error ? Number(error.code ?? -1) : 0, stdout, stderr }),
         );
     });
+}
+
+/** For a helper that must return on the same port, which `--port 0` would not. */
+export async function findFreePort(): Promise<number> {
+    const server = createServer().listen(0, "127.0.0.1");
+    await once(server, "listening");
+    const { port } = server.address() as AddressInfo;
+    await once(server.close(), "close");
+    return port;
 }
 
 function parsePairingCode(output: string): string {
