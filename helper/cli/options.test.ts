@@ -23,7 +23,7 @@ test.each(["*", "null", "localhost:8081"])("origin %j is refused", (text) => {
 });
 
 test("a relative directory resolves against the directory in which npm was run", () => {
-    jest.replaceProperty(process, "env", { npm_lifecycle_event: "start", INIT_CWD: path.resolve("/projects") });
+    jest.replaceProperty(process, "env", { npm_lifecycle_event: "helper", INIT_CWD: path.resolve("/projects") });
 
     expect(parseDirectory("state")).toBe(path.resolve("/projects/state"));
 });

@@ -43,7 +43,7 @@ export function collectOrigin(text: string, previousOrigins: string[] = []): str
 export function parseDirectory(text: string): string {
     if (text.trim() === "") throw new InvalidArgumentError("Expected a directory path.");
     // npm runs a script in its package's directory, and records the user's in INIT_CWD.
-    const isHelperScript = ["helper", "start"].includes(process.env.npm_lifecycle_event ?? "");
+    const isHelperScript = process.env.npm_lifecycle_event === "helper";
     const userDirectory = (isHelperScript && process.env.INIT_CWD) || process.cwd();
     // A shell leaves the tilde in `--state-directory=~/x`, and Windows' shell never expands it.
     const expandedPath = text.replace(/^~(?=$|[\\/])/, () => homedir());

@@ -21,7 +21,7 @@ const REASONS_BY_ERROR_CODE: Record<string, string> = {
 
 /** An entry outlives its executable when Node is upgraded, and its script when the project is moved. */
 function isRunnable(commandLine: string[]): boolean {
-    const executableAndScript = commandLine.slice(0, 2);
+    const executableAndScript = commandLine.filter((argument) => !argument.startsWith("-")).slice(0, 2);
     return executableAndScript.filter((argument) => path.isAbsolute(argument)).every(existsSync);
 }
 

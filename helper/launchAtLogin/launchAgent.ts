@@ -1,7 +1,7 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
 import plist from "plist";
-import { z } from "zod";
+import * as z from "zod";
 import { readEntryFile, writeEntryFile } from "./entryFile";
 import type { Launchd } from "./launchd";
 import { LaunchAtLoginError, type LoginEntry } from "./loginEntry";

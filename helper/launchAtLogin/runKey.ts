@@ -1,6 +1,6 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
-import { z } from "zod";
+import * as z from "zod";
 import type { Registry } from "../backends/windows/registry";
 import { readEntryFile, writeEntryFile } from "./entryFile";
 import { LaunchAtLoginError, type LoginEntry } from "./loginEntry";

@@ -5,12 +5,12 @@ import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { scripts } from "../../../helper/package.json";
+import { scripts } from "../../../package.json";
 import { createWebSocketOpener, type OpenSocket } from "../../support/protocolClient";
 import { type Environment, stopProcess, waitUntil } from "./session";
 
 /** The options that `npm run helper` passes to Node. */
-const NODE_OPTIONS = scripts.start.split(" ").filter((word) => word.startsWith("--"));
+const NODE_OPTIONS = scripts.helper.split(" ").filter((word) => word.startsWith("--"));
 const HELPER_DIRECTORY = path.resolve(__dirname, "../../../helper");
 export const LOOPBACK_ARGUMENTS = ["--host", "127.0.0.1", "--no-advertise"];
 

@@ -1,22 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
 
 import { connectClient, createWebSocketOpener, pairClient } from "../../../support/protocolClient";
-import { LOOPBACK_ARGUMENTS } from "../helperProcess";
+import { findFreePort, LOOPBACK_ARGUMENTS } from "../helperProcess";
 import { waitUntil } from "../session";
 import type { Wine } from "./wine";
 
 const STARTUP_TIMEOUT_MS = 90_000;
-
-/** The helper's `--port 0` would pick another port at login. */
-async function findFreePort(): Promise<number> {
-    const server = createServer().listen(0, "127.0.0.1");
-    await once(server, "listening");
-    const { port } = server.address() as AddressInfo;
-    await once(server.close(), "close");
-    return port;
-}
 
 /** Starts the built helper under `wine`, and pairs and connects one client. */
 export async function startWindowsHelper(wine: Wine) {
