@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
 import type { RouteParams } from "@/types/navigation";
@@ -27,6 +28,9 @@ const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
     contentStyle: { backgroundColor: "transparent" },
 };
 
+/** iOS presents the sheet that replaces the menu only after the menu has closed, by when its morph would be over. */
+const QUICK_MENU_OPTIONS: NativeStackNavigationOptions = { animation: Platform.OS === "ios" ? "none" : "fade" };
+
 export function Navigator({ initialUrl }: { initialUrl: string | null }): ReactNode {
     const { scheme, colors } = useTheme();
     const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -52,7 +56,7 @@ export function Navigator({ initialUrl }: { initialUrl: string | null }): ReactN
                     <Stack.Screen name="Preview" component={PreviewSheet} />
                     <Stack.Screen name="LabelEditor" component={LabelEditorSheet} />
                     <Stack.Screen name="PresetPreview" component={PresetPreviewSheet} />
-                    <Stack.Screen name="QuickMenu" component={QuickMenuPopup} />
+                    <Stack.Screen name="QuickMenu" component={QuickMenuPopup} options={QUICK_MENU_OPTIONS} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

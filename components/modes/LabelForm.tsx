@@ -38,52 +38,50 @@ export function LabelForm({ screen, mode }: { screen: ScreenView; mode: DisplayM
     const submit = handleSubmit(({ customLabel }) => saveLabel(customLabel));
 
     return (
-        <>
-            <Sheet isSwipeLocked={isDirty}>
-                <SheetHeading overline={screen.name} title={formatModeSummary(mode, screen.modes)} />
-                <TextField
-                    control={control}
-                    name="customLabel"
-                    label="Custom label"
-                    placeholder="For example, Presenting"
-                    maxCharacterCount={MAX_LABEL_LENGTH}
-                    inputComponent={SheetTextInput}
-                    returnKeyType="done"
-                    onSubmitEditing={() => submit()}
+        <Sheet isSwipeLocked={isDirty}>
+            <SheetHeading overline={screen.name} title={formatModeSummary(mode, screen.modes)} />
+            <TextField
+                control={control}
+                name="customLabel"
+                label="Custom label"
+                placeholder="For example, Presenting"
+                maxCharacterCount={MAX_LABEL_LENGTH}
+                inputComponent={SheetTextInput}
+                returnKeyType="done"
+                onSubmitEditing={() => submit()}
+            />
+            <RowGroup>
+                <Row
+                    title="Default label"
+                    trailing={
+                        <AppText tone="secondary" className="max-w-[55%] text-right">
+                            {getDefaultLabel(mode) ?? "None"}
+                        </AppText>
+                    }
                 />
-                <RowGroup>
-                    <Row
-                        title="Default label"
-                        trailing={
-                            <AppText tone="secondary" className="max-w-[55%] text-right">
-                                {getDefaultLabel(mode) ?? "None"}
-                            </AppText>
-                        }
-                    />
-                    <Row
-                        title="Hide this mode"
-                        subtitle={mode.id === screen.currentModeId ? "Still listed while in use" : undefined}
-                        trailing={
-                            <Toggle
-                                accessibilityLabel="Hide this mode"
-                                value={screen.hiddenModeIds.has(mode.id)}
-                                onChange={(isHidden) => setModesHidden(stores, modeKey, [mode.id], isHidden)}
-                            />
-                        }
-                    />
-                </RowGroup>
-                <ButtonRow>
-                    <Button
-                        variant="secondary"
-                        label="Reset to default"
-                        isDisabled={storedLabel === undefined}
-                        onPress={() => saveLabel("")}
-                        className="grow"
-                    />
-                    <Button label="Save" onPress={submit} className="grow-[5]" />
-                </ButtonRow>
-            </Sheet>
+                <Row
+                    title="Hide this mode"
+                    subtitle={mode.id === screen.currentModeId ? "Still listed while in use" : undefined}
+                    trailing={
+                        <Toggle
+                            accessibilityLabel="Hide this mode"
+                            value={screen.hiddenModeIds.has(mode.id)}
+                            onChange={(isHidden) => setModesHidden(stores, modeKey, [mode.id], isHidden)}
+                        />
+                    }
+                />
+            </RowGroup>
+            <ButtonRow>
+                <Button
+                    variant="secondary"
+                    label="Reset to default"
+                    isDisabled={storedLabel === undefined}
+                    onPress={() => saveLabel("")}
+                    className="grow"
+                />
+                <Button label="Save" onPress={submit} className="grow-[5]" />
+            </ButtonRow>
             <FormGuard isDirty={isDirty} isFinished={isFinished} />
-        </>
+        </Sheet>
     );
 }

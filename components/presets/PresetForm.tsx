@@ -65,7 +65,9 @@ interface PresetFormProps {
 
 export function PresetForm({ computerId, preset, screens }: PresetFormProps): ReactNode {
     const { stores, createUuid } = useServices();
-    const usedNames = usePresets(computerId).flatMap(({ id, name }) => (id === preset?.id ? [] : [name]));
+    // Fixed for the life of the form, so that a double tap on Save stores one preset.
+    const [presetId] = useState(() => preset?.id ?? createUuid());
+    const usedNames = usePresets(computerId).flatMap(({ id, name }) => (id === presetId ? [] : [name]));
     const [storedSelections, setStoredSelections] = useState(preset?.selections ?? []);
     const [isModeUpdated, setIsModeUpdated] = useState(false);
     const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -96,15 +98,13 @@ export function PresetForm({ computerId, preset, screens }: PresetFormProps): Re
     }
 
     const submit = handleSubmit(({ name, screenIds }) => {
-        if (isFinished) return;
-        const id = preset?.id ?? createUuid();
         const selections = candidates.filter(({ screenId }) => screenIds.includes(screenId));
-        upsertRecord(stores.presets, (other) => other.id === id, { id, computerId, name, selections });
+        upsertRecord(stores.presets, ({ id }) => id === presetId, { id: presetId, computerId, name, selections });
         setIsFinished(true);
     });
 
     function deletePreset(): void {
-        removeRecords(stores.presets, ({ id }) => id === preset?.id);
+        removeRecords(stores.presets, ({ id }) => id === presetId);
         setIsFinished(true);
     }
 

@@ -49,7 +49,7 @@ export function QuickMenuList({
 
     function handleRelease(event: { x: number; y: number; canceled: boolean }): void {
         const item = event.canceled ? undefined : findItem(event);
-        if (item?.type === "mode" || item?.type === "preset") onSelect(item);
+        if (item && item.type !== "heading") onSelect(item);
         else onHighlight(undefined);
     }
 
