@@ -6,7 +6,7 @@ export const APP_LINK = "rezmote://";
 export type DeepLink =
     ({ type: "preview" } & ModeKey) | { type: "screens"; computerId: string } | { type: "malformed" };
 
-/** Dots are encoded too, because URL parsers remove the path segments "." and "..". */
+/** Dots are encoded too, because URL normalisation removes the path segments "." and "..". */
 function encodeSegment(segment: string): string {
     return encodeURIComponent(segment).replace(/^\.{1,2}$/, (dots) => "%2E".repeat(dots.length));
 }
@@ -21,7 +21,7 @@ export function createScreensLink(computerId: string): string {
 
 /** Returns null for a URL that names no destination: another scheme, the bare scheme, or Expo's launcher. */
 export function parseDeepLink(url: string): DeepLink | null {
-    const path = /^rezmote:\/*([^?#]*)/i.exec(url.trim())?.[1]?.replace(/\/+$/, "");
+    const path = /^rezmote:\/*([^?#]*)/i.exec(url.trim())?.[1]?.replace(/\/$/, "");
     if (!path || path === "expo-development-client") return null;
 
     let segments: string[];

@@ -2,7 +2,7 @@ import { PAIRING_CODE_LENGTH } from "@rezmote/protocol";
 import * as z from "zod";
 
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
-import { normalizeWhitespace, splitCharacters } from "@/lib/text";
+import { normalizeTypedText, normalizeWhitespace, splitCharacters } from "@/lib/text";
 import type { Endpoint } from "@/types/adapters";
 
 import { parseTypedAddress } from "./typedAddress";
@@ -34,7 +34,7 @@ export const labelFormSchema = z.object({ customLabel: createTextSchema(MAX_LABE
  * A longer paste is kept whole, so that validation refuses it.
  */
 export function getTypedCode(previousCode: string, text: string, wasRejected: boolean): string {
-    const digits = text.normalize("NFKC").replace(/\D/g, "");
+    const digits = normalizeTypedText(text).replace(/\D/g, "");
     const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
     if (digits.length <= PAIRING_CODE_LENGTH || addedDigits === "") return digits;
     if (wasRejected || addedDigits.length >= PAIRING_CODE_LENGTH) return addedDigits;

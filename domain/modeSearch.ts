@@ -1,5 +1,7 @@
 import type { DisplayMode } from "@rezmote/protocol";
 
+import { normalizeTypedText } from "@/lib/text";
+
 import { formatAspectRatio } from "./aspectRatio";
 import { getDefaultLabel, roundRate, roundTo } from "./modeText";
 
@@ -10,37 +12,42 @@ type Comparator = (value: number | string, typedText: string) => boolean;
 const isEqual: Comparator = (value, typedText) => String(value) === typedText;
 const hasPrefix: Comparator = (value, typedText) => String(value).startsWith(typedText);
 
-/** The long sides, in pixels, that each common name covers. */
+/** The sizes, in pixels and landscape, that each common name covers. */
 const NAMED_SIZES = new Map([
-    ["hd", [1280, 1366, 1920]],
-    ["fhd", [1920]],
-    ["2k", [2048, 2560]],
-    ["qhd", [2560]],
-    ["wqhd", [2560]],
-    ["4k", [3840, 4096]],
-    ["uhd", [3840]],
-    ["5k", [5120]],
-    ["6k", [6016, 6144]],
-    ["8k", [7680, 8192]],
+    ["hd", ["1280x720", "1360x768", "1366x768", "1920x1080"]],
+    ["fhd", ["1920x1080"]],
+    ["2k", ["2048x1080", "2048x1152", "2560x1440"]],
+    ["qhd", ["2560x1440"]],
+    ["wqhd", ["2560x1440"]],
+    ["4k", ["3840x2160", "3840x2400", "4096x2160", "4096x2304"]],
+    ["uhd", ["3840x2160"]],
+    ["5k", ["5120x2160", "5120x2880"]],
+    ["6k", ["6016x3384", "6144x3456"]],
+    ["8k", ["7680x4320", "8192x4320"]],
 ]);
 
 function foldText(text: string): string {
-    return text
-        .normalize("NFKD")
+    return normalizeTypedText(text)
+        .normalize("NFD")
         .replace(/[\u0300-\u036f]/g, "")
         .toLowerCase();
 }
 
-/** Splits `query` into terms, keeping together what users type with spaces: "1920 × 1080", "144 Hz", "16 : 10". */
+/**
+ * Splits `query` into terms of one spelling each: "1920x1080", "16:10", "59.94hz", "1080p". A comma is a decimal
+ * separator in "59,94" and separates terms in "1920,1080". U+0445 is the Cyrillic letter that looks like "x".
+ */
 function splitQuery(query: string): string[] {
     return foldText(query)
-        .replace(/(\d)\s*(?:[x×*]|by)\s*(?=\d|$)/g, "$1x")
+        .replace(/(\d)\s*(?:[x×*\u0445]|by)\s*(?=\d|$)/g, "$1x")
+        .replace(/\b(\d\d?)x(?=\d\d?\b)/g, "$1:")
         .replace(/(\d)\s*[:/]\s*/g, "$1:")
-        .replace(/(\d),(?=\d)/g, "$1.")
-        .replace(/(\d)\s*hz?\b/g, "$1hz")
-        .replace(/\b(\d+[pik])(?=\d)/g, "$1 ")
-        .replace(/\bfull\s*hd\b/g, "fhd")
-        .split(/[\s@·,]+/)
+        .replace(/\b(\d\d?|[12]\d\d),(?=\d{1,3}(?!\d))/g, "$1.")
+        .replace(/(\d)\s*(?:hz?|hertz|fps)\b/g, "$1hz")
+        .replace(/(\d)\s*([pik])(?![a-z])/g, "$1$2 ")
+        .replace(/\bfull[\s-]*hd\b/g, "fhd")
+        .replace(/\bultra[\s-]*hd\b/g, "uhd")
+        .split(/[\s@·,()]+/)
         .filter(Boolean);
 }
 
@@ -50,7 +57,24 @@ function matchesRate(mode: DisplayMode, typedRate: string, compare: Comparator):
     return roundTo(mode.refreshHz, decimalCount) === Number(typedRate) || compare(roundRate(mode.refreshHz), typedRate);
 }
 
+function formatLandscapePixelSize({ pixelWidth, pixelHeight }: DisplayMode): string {
+    return `${Math.max(pixelWidth, pixelHeight)}x${Math.min(pixelWidth, pixelHeight)}`;
+}
+
+function getKeywords(mode: DisplayMode): string[] {
+    return [
+        ...(getDefaultLabel(mode)?.toLowerCase().split(" ") ?? []),
+        mode.interlaced ? "interlaced" : "progressive",
+        ...(mode.isNative ? ["native"] : []),
+        ...(mode.isTv ? ["tv"] : []),
+        ...(mode.isHiDpi ? ["high-density", "density", "hidpi", "retina"] : []),
+    ];
+}
+
 function createValuePredicate(term: string, compare: Comparator): ModePredicate {
+    const [, density] = /^([1-4])x$/.exec(term) ?? [];
+    if (density) return (mode) => isEqual(mode.pixelWidth / mode.width, density);
+
     const [, width, height, sizeScan] = /^(\d+)x(\d*)([pi]?)$/.exec(term) ?? [];
     if (width !== undefined && height !== undefined) {
         return (mode) =>
@@ -67,25 +91,26 @@ function createValuePredicate(term: string, compare: Comparator): ModePredicate 
         const typedRatio = formatAspectRatio({ width: Number(ratioWidth), height: Number(ratioHeight) });
         return (mode) => formatAspectRatio(mode) === typedRatio || compare(formatAspectRatio(mode), term);
     }
-    const [, number, rateUnit] = /^(\d+\.?\d*)(hz)?$/.exec(term) ?? [];
+    const [, number, rateUnit] = /^(\d+(?:\.\d*)?)(hz)?$/.exec(term) ?? [];
+    if (number && rateUnit) {
+        // The unit ends the whole part: "59hz" is a prefix of 59.94 Hz, but "12hz" is not one of 120 Hz.
+        const typedRate = number.includes(".") ? number : `${number}.`;
+        return (mode) => matchesRate(mode, typedRate, compare);
+    }
     if (number) {
         return (mode) =>
-            matchesRate(mode, number, compare) ||
-            (!rateUnit && (compare(mode.width, number) || compare(mode.height, number)));
+            matchesRate(mode, number, compare) || compare(mode.width, number) || compare(mode.height, number);
     }
-    const longSides = NAMED_SIZES.get(term);
-    if (longSides) return (mode) => longSides.includes(Math.max(mode.pixelWidth, mode.pixelHeight));
+    const namedSizes = NAMED_SIZES.get(term);
+    if (namedSizes) return (mode) => namedSizes.includes(formatLandscapePixelSize(mode));
     return (mode) => getKeywords(mode).some((keyword) => keyword.startsWith(term));
 }
 
-function getKeywords(mode: DisplayMode): string[] {
-    return [
-        ...(getDefaultLabel(mode)?.toLowerCase().split(" ") ?? []),
-        ...(mode.isNative ? ["native"] : []),
-        ...(mode.isTv ? ["tv"] : []),
-        ...(mode.interlaced ? ["interlaced"] : []),
-        ...(mode.isHiDpi ? ["high-density", "hidpi", "retina"] : []),
-    ];
+/** Text matches anywhere in the label. A number matches only a whole word or number, so "60" misses "Room 1600". */
+function matchesLabel(labelTerms: string[], term: string, compare: Comparator): boolean {
+    if (!/^\d/.test(term)) return labelTerms.some((labelTerm) => labelTerm.includes(term));
+    const labelNumbers = labelTerms.flatMap((labelTerm) => labelTerm.match(/\d+(?:\.\d+)?/g) ?? []);
+    return [...labelTerms, ...labelNumbers].some((value) => compare(value, term));
 }
 
 /**
@@ -99,12 +124,15 @@ export function searchModes(
 ): readonly DisplayMode[] {
     const terms = splitQuery(query);
     if (terms.length === 0) return modes;
-    const labelTexts = new Map([...customLabels].map(([modeId, label]) => [modeId, splitQuery(label).join(" ")]));
+    const labelTermsByModeId = new Map([...customLabels].map(([modeId, label]) => [modeId, splitQuery(label)]));
 
     const filterModes = (compare: Comparator): DisplayMode[] => {
         const predicates = terms.map((term): ModePredicate => {
             const matchesValue = createValuePredicate(term, compare);
-            return (mode) => matchesValue(mode) || (labelTexts.get(mode.id)?.includes(term) ?? false);
+            return (mode) => {
+                const labelTerms = labelTermsByModeId.get(mode.id);
+                return matchesValue(mode) || (labelTerms !== undefined && matchesLabel(labelTerms, term, compare));
+            };
         });
         return modes.filter((mode) => predicates.every((predicate) => predicate(mode)));
     };

@@ -1,4 +1,4 @@
-import { isSameMode, isSameScreen, type RecentSelection } from "./records";
+import { isSameMode, type RecentSelection } from "./records";
 
 /** Keeps the newest `recentLimit` selections of each screen of `computerId`. `recents` is oldest first. */
 export function trimRecents(
@@ -6,10 +6,14 @@ export function trimRecents(
     computerId: string,
     recentLimit: number,
 ): RecentSelection[] {
-    return recents.filter((recent, index) => {
-        const newerCount = recents.slice(index + 1).filter((other) => isSameScreen(other, recent)).length;
-        return recent.computerId !== computerId || newerCount < recentLimit;
-    });
+    const countsByScreenId = new Map<string, number>();
+    const isWithinLimit = (recent: RecentSelection): boolean => {
+        if (recent.computerId !== computerId) return true;
+        const newerCount = countsByScreenId.get(recent.screenId) ?? 0;
+        countsByScreenId.set(recent.screenId, newerCount + 1);
+        return newerCount < recentLimit;
+    };
+    return [...recents].reverse().filter(isWithinLimit).reverse();
 }
 
 /** Makes `selection` the newest of its screen, without duplicates. */

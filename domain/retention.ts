@@ -2,7 +2,7 @@ import { differenceInDays } from "date-fns/differenceInDays";
 
 import { RETENTION_DAY_COUNT } from "@/constants/limits";
 
-import type { KnownScreen } from "./records";
+import { knownScreenSchema, type KnownScreen } from "./records";
 
 /** Updates `missingSince` from one `screens` message of `computerId`, and adds the screens that are new. */
 export function trackScreenPresence(
@@ -18,7 +18,7 @@ export function trackScreenPresence(
     });
     const newScreens = reportedScreenIds
         .filter((id) => !knownScreens.some((known) => known.computerId === computerId && known.screenId === id))
-        .map((screenId) => ({ computerId, screenId, missingSince: null, customName: null, previousModeId: null }));
+        .map((screenId) => knownScreenSchema.parse({ computerId, screenId }));
     return [...updatedScreens, ...newScreens];
 }
 

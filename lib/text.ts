@@ -13,6 +13,17 @@ export function normalizeWhitespace(text: string): string {
     return text.replace(/[\s\p{Cc}\u200B]+/gu, " ").trim();
 }
 
+/**
+ * Converts the full-width and Arabic-Indic digits that some keypads type to ASCII, and removes the invisible
+ * formatting characters that come with a paste.
+ */
+export function normalizeTypedText(text: string): string {
+    return text
+        .normalize("NFKC")
+        .replace(/\p{Cf}/gu, "")
+        .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** `formatCount(3, "screen")` is "3 screens". */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
     return `${count} ${count === 1 ? singular : plural}`;
