@@ -1,7 +1,7 @@
 import type { Computer } from "@/domain/records";
 import { isSameEndpoint } from "@/domain/typedAddress";
 import { findComputer, findComputerByHelperId, updateComputer } from "@/stores/computers";
-import { findConnection } from "@/stores/connections";
+import { findConnection, isComputerOnline } from "@/stores/connections";
 import type { Stores } from "@/stores/createStores";
 import { getRecords } from "@/stores/recordStore";
 import type { ConnectionFailure } from "@/stores/runtimeRecords";
@@ -48,6 +48,7 @@ export function createAddressUpdater(
     let releaseScan: (() => void) | null = null;
 
     async function adoptEndpoint(computer: Computer, { address, port }: Endpoint): Promise<ConnectionFailure | null> {
+        if (isComputerOnline(stores, computer.id) && isSameEndpoint(computer, { address, port })) return null;
         const failure = await verifyEndpoint(adapters, computer, { address, port }).catch(getConnectionFailure);
         if (failure === null && findComputer(stores, computer.id)) {
             updateComputer(stores, computer.id, { address, port });

@@ -2,6 +2,7 @@ import type { AppMessage, ScreensMessage, Selection } from "@rezmote/protocol";
 
 import { RESPONSE_TIMEOUT_MS, TRIAL_TIMEOUT_MS } from "@/constants/timing";
 import { isSelectionCurrent } from "@/domain/selections";
+import { findComputer } from "@/stores/computers";
 import { isComputerOnline } from "@/stores/connections";
 import type { Stores } from "@/stores/createStores";
 import { recordModeChange } from "@/stores/modePreferences";
@@ -102,6 +103,7 @@ export function createApplyService(
     }
 
     function handleTimeout(open: OpenRequest): void {
+        if (!findComputer(stores, open.request.computerId)) return closeRequest(open);
         open.hasTimedOut = true;
         settleRequest(open.request, "timedOut");
         void connections.send(open.request.computerId, { type: "getScreens" });

@@ -34,12 +34,16 @@ export interface ConnectionManager {
 export function createConnectionManager(stores: Stores, adapters: Adapters): ConnectionManager {
     const connections = new Map<string, ComputerConnection>();
     const events = createEmitter<ConnectionEvent>();
+    const monotonicClockOrigin = Date.now() - performance.now();
     let isActive = false;
 
     function handleEvent(event: ConnectionEvent): void {
         if (event.type === "message") {
             const { computerId, message } = event;
-            if (message.type === "screens") storeReportedScreens(stores, computerId, message.screens);
+            if (message.type === "screens") {
+                const monotonicNow = Math.round(monotonicClockOrigin + performance.now());
+                storeReportedScreens(stores, computerId, message.screens, monotonicNow);
+            }
             if (message.type === "launchAtLoginState") {
                 updateComputer(stores, computerId, { launchAtLogin: message.value });
             }

@@ -50,9 +50,10 @@ const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 /** Checks counts only, so that an oversized list is refused before its modes are validated. */
 const listingSchema = z.object({ screens: z.array(z.object({ modes: z.array(z.unknown()) })) });
 
-function assertFrameSize(text: string): void {
-    const mayExceedLimit = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_FRAME_BYTES_TO_APP;
-    if (mayExceedLimit && utf8ToBytes(text).length > MAX_FRAME_BYTES_TO_APP) throw new ConnectionError("limitExceeded");
+/** Encodes `text` only if its length does not settle the question. */
+function isFrameTooLarge(text: string): boolean {
+    if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_FRAME_BYTES_TO_APP) return false;
+    return text.length > MAX_FRAME_BYTES_TO_APP || utf8ToBytes(text).length > MAX_FRAME_BYTES_TO_APP;
 }
 
 function assertListingSize(payload: unknown): void {
@@ -120,7 +121,7 @@ export function openHelperClient(
 
     async function handleFrame(text: string): Promise<void> {
         if (isClosed) return;
-        assertFrameSize(text);
+        if (isFrameTooLarge(text)) throw new ConnectionError("limitExceeded");
         if (!codec) return handleHello(text);
         const payload = await codec.decode(text);
         if (isClosed) return;

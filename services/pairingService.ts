@@ -33,13 +33,21 @@ export type PairingResult =
 export interface PairingService {
     /** Finds out which helper is at `endpoint`. A paired one that verifies there is moved to it, with no code. */
     probe(endpoint: Endpoint): Promise<ProbeResult>;
+    /** A call that repeats a pending one shares its result, so a double tap uses one attempt. */
     pair(endpoint: Endpoint, code: string, replacedHelperId?: string): Promise<PairingResult>;
     /** Resolves to false, and keeps the computer, if its secret could not be deleted. */
     forget(computerId: string): Promise<boolean>;
 }
 
+/** The failures that a new pairing repairs. */
+const CREDENTIAL_FAILURES: readonly ConnectionFailure[] = ["unauthorized", "secretMissing", "secretUnreadable"];
+
 function getComputerName(hello: Hello): string {
     return splitCharacters(normalizeWhitespace(hello.name)).slice(0, MAX_NAME_LENGTH).join("").trim() || "Computer";
+}
+
+function convertError(error: unknown): { type: "failed"; failure: ConnectionFailure } {
+    return { type: "failed", failure: getConnectionFailure(error) };
 }
 
 export function createPairingService(
@@ -49,6 +57,7 @@ export function createPairingService(
     addressUpdater: AddressUpdater,
 ): PairingService {
     const { secretStorage } = adapters;
+    const pendingAttempts = new Map<string, Promise<PairingResult>>();
 
     async function probe(endpoint: Endpoint): Promise<ProbeResult> {
         const { hello, close } = await openPairingSocket(adapters, endpoint);
@@ -57,7 +66,7 @@ export function createPairingService(
         if (computer) {
             const failure = await addressUpdater.adoptEndpoint(computer, endpoint);
             if (failure === null) return { type: "paired", computerId: computer.id };
-            if (failure !== "unauthorized" && failure !== "secretMissing") return { type: "failed", failure };
+            if (!CREDENTIAL_FAILURES.includes(failure)) return { type: "failed", failure };
         }
         const name = computer?.name ?? getComputerName(hello);
         return { type: "needsCode", helper: { ...endpoint, helperId: hello.helperId, name } };
@@ -105,7 +114,7 @@ export function createPairingService(
         return { type: "refused", reason, remainingAttemptCount };
     }
 
-    async function pair(endpoint: Endpoint, code: string, replacedHelperId?: string): Promise<PairingResult> {
+    async function attemptPairing(endpoint: Endpoint, code: string, replacedHelperId?: string): Promise<PairingResult> {
         const socket = await openPairingSocket(adapters, endpoint);
         try {
             const { hello } = socket;
@@ -116,6 +125,17 @@ export function createPairingService(
         } finally {
             socket.close();
         }
+    }
+
+    function pair(endpoint: Endpoint, code: string, replacedHelperId?: string): Promise<PairingResult> {
+        const attemptKey = JSON.stringify([endpoint.address, endpoint.port, code, replacedHelperId]);
+        const attempt =
+            pendingAttempts.get(attemptKey) ??
+            attemptPairing(endpoint, code, replacedHelperId)
+                .catch(convertError)
+                .finally(() => pendingAttempts.delete(attemptKey));
+        pendingAttempts.set(attemptKey, attempt);
+        return attempt;
     }
 
     async function unpair(computerId: string): Promise<void> {
@@ -136,10 +156,5 @@ export function createPairingService(
         return true;
     }
 
-    const convertError = (error: unknown) => ({ type: "failed", failure: getConnectionFailure(error) }) as const;
-    return {
-        probe: (endpoint) => probe(endpoint).catch(convertError),
-        pair: (endpoint, code, replacedHelperId) => pair(endpoint, code, replacedHelperId).catch(convertError),
-        forget,
-    };
+    return { probe: (endpoint) => probe(endpoint).catch(convertError), pair, forget };
 }

@@ -58,7 +58,8 @@ export function createTrialService(
     function handleResult(computerId: string, requestId: string, isKept: boolean): void {
         const trial = findTrial(computerId);
         if (trial?.requestId !== requestId) return;
-        if (isKept) recordModeChange(stores, trial, trial.previousModeId);
+        // A trial that another phone kept is not this phone's selection.
+        if (isKept && trial.decision === "keep") recordModeChange(stores, trial, trial.previousModeId);
         removeRecords(stores.trials, (other) => other === trial);
         emitEvent({ type: "trialEnded", trial, isKept });
     }

@@ -38,7 +38,7 @@ import type {
     PairingLockout,
     StorageProblemRecord,
 } from "./runtimeRecords";
-import { limitScreenCache } from "./screenCacheLimit";
+import { serializeScreenCache } from "./screenCacheJson";
 
 const FORMAT_VERSION = 1;
 
@@ -72,7 +72,7 @@ export function createStores(storage: KeyValueStorage): Stores {
     function addPersistedStore<Item>(
         name: string,
         schema: z.ZodType<Item>,
-        options?: Pick<PersistOptions<Item>, "isCache" | "selectPersistedRecords">,
+        options?: Pick<PersistOptions<Item>, "isCache" | "serializeRecords">,
     ): RecordStore<Item> {
         const key = `rezmote.${name}`;
         const isOwnProblem = (record: StorageProblemRecord): boolean => record.key === key;
@@ -102,8 +102,8 @@ export function createStores(storage: KeyValueStorage): Stores {
         appSettings,
         screenCache: addPersistedStore("screenCache", cachedScreensSchema, {
             isCache: true,
-            selectPersistedRecords: (entries) =>
-                limitScreenCache(entries, getRecords(appSettings)[0]?.usedComputerIds ?? []),
+            serializeRecords: (entries) =>
+                serializeScreenCache(entries, getRecords(appSettings)[0]?.usedComputerIds ?? []),
         }),
 
         connections: createRecordStore(),

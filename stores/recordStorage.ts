@@ -1,46 +1,14 @@
-import * as z from "zod";
 import type { PersistStorage } from "zustand/middleware";
 
 import type { KeyValueStorage } from "@/types/adapters";
+
+import { decodeRecords, encodeRecords, type RecordFormat } from "./recordFormat";
 
 /** `damaged`: some data was set aside. `unreadable` and `newerVersion`: the key is never written in this run. */
 export type StorageProblem = "damaged" | "unreadable" | "newerVersion" | "writeFailed";
 
 export interface RecordsState<Item> {
     records: readonly Item[];
-}
-
-export interface RecordFormat<Item> {
-    version: number;
-    schema: z.ZodType<Item>;
-    /** A cache is rebuilt from the helper, so its invalid data is dropped and its problems are not reported. */
-    isCache?: boolean;
-}
-
-const envelopeSchema = z.object({ version: z.int(), state: z.unknown() });
-const stateSchema = z.object({ records: z.array(z.unknown()) });
-
-interface DecodedRecords<Item> {
-    records: Item[];
-    /** JSON texts of the invalid records, or the whole text if it has no readable record list. */
-    rejectedTexts: string[];
-    isNewerVersion: boolean;
-}
-
-function decodeRecords<Item>(text: string, format: RecordFormat<Item>): DecodedRecords<Item> {
-    const decoded: DecodedRecords<Item> = { records: [], rejectedTexts: [], isNewerVersion: false };
-    try {
-        const { version, state } = envelopeSchema.parse(JSON.parse(text));
-        decoded.isNewerVersion = version > format.version;
-        for (const value of stateSchema.parse(state).records) {
-            const result = format.schema.safeParse(value);
-            if (result.success) decoded.records.push(result.data);
-            else decoded.rejectedTexts.push(JSON.stringify(value));
-        }
-    } catch {
-        decoded.rejectedTexts.push(text);
-    }
-    return decoded;
 }
 
 /** Appends each text that is not there yet as a line of `<key>.rejected`. */
@@ -63,7 +31,7 @@ export function createRecordStorage<Item>(
     const reportProblem = format.isCache ? () => undefined : onProblem;
     let isWritable = false;
     let hasWriteFailed = false;
-    let queuedValue: object | null = null;
+    let queuedRecords: readonly Item[] | null = null;
     let isWriting = false;
 
     async function readRecords(key: string): Promise<Item[]> {
@@ -78,7 +46,7 @@ export function createRecordStorage<Item>(
         try {
             if (rejectedTexts.length > 0) {
                 await setAside(storage, key, rejectedTexts);
-                await storage.setItem(key, JSON.stringify({ state: { records }, version: format.version }));
+                await storage.setItem(key, encodeRecords(records, format));
                 reportProblem("damaged");
             }
             isWritable = true;
@@ -88,14 +56,14 @@ export function createRecordStorage<Item>(
         return records;
     }
 
-    /** Writes one value at a time. Values that are superseded during a write are never serialised. */
-    async function writeQueuedValues(key: string): Promise<void> {
+    /** Writes one list at a time. Lists that are superseded during a write are never serialised. */
+    async function writeQueuedRecords(key: string): Promise<void> {
         isWriting = true;
-        while (queuedValue) {
-            const value = queuedValue;
-            queuedValue = null;
+        while (queuedRecords) {
+            const records = queuedRecords;
+            queuedRecords = null;
             try {
-                await storage.setItem(key, JSON.stringify(value));
+                await storage.setItem(key, encodeRecords(records, format));
                 if (hasWriteFailed) reportProblem(null);
                 hasWriteFailed = false;
             } catch {
@@ -119,8 +87,8 @@ export function createRecordStorage<Item>(
         },
         setItem(key, value) {
             if (!isWritable) return;
-            queuedValue = value;
-            if (!isWriting) void writeQueuedValues(key);
+            queuedRecords = value.state.records;
+            if (!isWriting) void writeQueuedRecords(key);
         },
         removeItem: (key) => storage.removeItem(key),
     };

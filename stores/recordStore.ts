@@ -4,7 +4,8 @@ import { shallow } from "zustand/vanilla/shallow";
 
 import type { KeyValueStorage } from "@/types/adapters";
 
-import { createRecordStorage, type RecordFormat, type RecordsState, type StorageProblem } from "./recordStorage";
+import type { RecordFormat } from "./recordFormat";
+import { createRecordStorage, type RecordsState, type StorageProblem } from "./recordStorage";
 
 /** An ordered list of records. */
 export type RecordStore<Item> = StoreApi<RecordsState<Item>>;
@@ -14,7 +15,6 @@ export interface PersistOptions<Item> extends RecordFormat<Item> {
     key: string;
     storage: KeyValueStorage;
     onProblem(problem: StorageProblem | null): void;
-    selectPersistedRecords?(records: readonly Item[]): readonly Item[];
 }
 
 export function createRecordStore<Item>(): RecordStore<Item> {
@@ -27,7 +27,6 @@ export function createPersistedRecordStore<Item>(options: PersistOptions<Item>):
             name: options.key,
             version: options.version,
             storage: createRecordStorage(options.storage, options, options.onProblem),
-            partialize: ({ records }) => ({ records: options.selectPersistedRecords?.(records) ?? records }),
             skipHydration: true,
         }),
     );

@@ -1,12 +1,19 @@
 import type { Screen, Selection } from "@rezmote/protocol";
 
-import { isSameScreen, type CachedScreens, type KnownScreen, type ScreenKey } from "@/domain/records";
+import {
+    isSameScreen,
+    knownScreenSchema,
+    type CachedScreens,
+    type KnownScreen,
+    type ScreenKey,
+} from "@/domain/records";
 import { isRetentionExpired, trackScreenPresence } from "@/domain/retention";
 import { buildScreenViews, type ScreenView } from "@/domain/screenView";
 import { projectScreens } from "@/domain/selections";
 
 import type { Stores } from "./createStores";
-import { getRecords, removeRecords, setRecords, updateRecords, upsertRecord } from "./recordStore";
+import { getRecords, removeRecords, setRecords, upsertRecord } from "./recordStore";
+import { serializeScreens } from "./screenCacheJson";
 
 export function findCachedScreens(stores: Stores, computerId: string): CachedScreens | undefined {
     return getRecords(stores.screenCache).find((entry) => entry.computerId === computerId);
@@ -32,23 +39,38 @@ export function removeScreenData(stores: Stores, predicate: (record: ScreenKey) 
 }
 
 export function updateKnownScreen(stores: Stores, screenKey: ScreenKey, changes: Partial<KnownScreen>): void {
-    updateRecords(stores.knownScreens, (known) => isSameScreen(known, screenKey), changes);
+    const isOwnRecord = (known: KnownScreen): boolean => isSameScreen(known, screenKey);
+    const known = getRecords(stores.knownScreens).find(isOwnRecord) ?? knownScreenSchema.parse(screenKey);
+    upsertRecord(stores.knownScreens, isOwnRecord, { ...known, ...changes });
 }
 
+/** An unchanged listing keeps its identity, so that nothing derived from it is rebuilt or rendered again. */
 function cacheScreens(stores: Stores, computerId: string, screens: Screen[]): void {
-    const entry = { computerId, screens, cachedAt: Date.now() };
+    const cachedScreens = findCachedScreens(stores, computerId)?.screens;
+    const isUnchanged = cachedScreens && serializeScreens(cachedScreens) === serializeScreens(screens);
+    const entry = { computerId, screens: isUnchanged ? cachedScreens : screens, cachedAt: Date.now() };
     upsertRecord(stores.screenCache, (other) => other.computerId === computerId, entry);
 }
 
-/** Caches a `screens` message. Data expires only here, so a screen that has returned never loses its data. */
-export function storeReportedScreens(stores: Stores, computerId: string, screens: Screen[]): void {
-    const now = Date.now();
+/**
+ * Caches a `screens` message. Data expires only here, so a screen that has returned never loses its data.
+ * `monotonicNow` is the current time as if the phone's clock had not been changed since the app started. Where the
+ * two clocks differ, the one that keeps the data longer counts.
+ */
+export function storeReportedScreens(
+    stores: Stores,
+    computerId: string,
+    screens: Screen[],
+    monotonicNow: number = Date.now(),
+): void {
+    const earliestNow = Math.min(Date.now(), monotonicNow);
+    const latestNow = Math.max(Date.now(), monotonicNow);
     cacheScreens(stores, computerId, screens);
     const screenIds = screens.map(({ id }) => id);
-    const knownScreens = trackScreenPresence(getRecords(stores.knownScreens), computerId, screenIds, now);
+    const knownScreens = trackScreenPresence(getRecords(stores.knownScreens), computerId, screenIds, latestNow);
     setRecords(stores.knownScreens, knownScreens);
     for (const known of knownScreens) {
-        if (known.computerId === computerId && isRetentionExpired(known, now)) {
+        if (known.computerId === computerId && isRetentionExpired(known, earliestNow)) {
             removeScreenData(stores, (record) => isSameScreen(record, known));
         }
     }
