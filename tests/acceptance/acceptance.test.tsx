@@ -1,6 +1,7 @@
 /** The specification's acceptance checks, in its order and under its names. */
 import { screen, within } from "@testing-library/react-native";
 
+import { SHEET_DURATION_MS } from "@/constants/timing";
 import {
     advanceTime,
     applyMode,
@@ -8,7 +9,8 @@ import {
     getButton,
     getComputerRow,
     getHeading,
-    getListedTexts,
+    getListedModes,
+    getListedSectionsAndModes,
     getModeRow,
     getRecentChips,
     getStyle,
@@ -29,7 +31,6 @@ import {
     submitCode,
     toggleSwitch,
 } from "@/tests/support/rendered";
-import { SHEET_DURATION_MS } from "@/constants/timing";
 
 test("1. Fresh install", async () => {
     await launchApp({ isPaired: false });
@@ -85,7 +86,7 @@ test("5. TV modes", async () => {
 
     const progressiveLabel = "1920 × 1080 · 60 Hz · 1080p 60 Hz";
     const interlacedLabel = "1920 × 1080 · 50 Hz · interlaced · 1080i 50 Hz";
-    const listedTexts = getListedTexts();
+    const listedTexts = getListedSectionsAndModes();
     const tvSection = listedTexts.slice(listedTexts.indexOf("TV"));
     expect(tvSection).toEqual(expect.arrayContaining(["TV", progressiveLabel, interlacedLabel]));
     expect(within(getButton(interlacedLabel)).getByText("i")).toBeOnTheScreen();
@@ -110,7 +111,7 @@ test("6. Preview and apply", async () => {
 
     await press("Apply");
     expect(getCurrentModeIds()[0]).toBe("1280x720@60");
-    expect(getListedTexts().filter((text) => text.endsWith("Current"))).toEqual(["1280 × 720 · 60 Hz · Current"]);
+    expect(getListedModes().filter((text) => text.endsWith("Current"))).toEqual(["1280 × 720 · 60 Hz · Current"]);
     expect(getRecentChips()).toEqual(["1280 × 720", "1600 × 900"]);
 });
 

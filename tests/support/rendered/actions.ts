@@ -1,8 +1,8 @@
 /** What a user does on the phone. Each action resolves when the app and the helper are idle again. */
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "./device";
-import { getButton, getModeRow, getSwitch, isSwitchOn, type Element, type Name } from "./queries";
+import { advanceTime, perform } from "./device";
+import { findAncestorWithProp, getButton, getModeRow, getSwitch, isSwitchOn, type Element, type Name } from "./queries";
 
 export async function fire(element: Element, eventName: string, ...values: unknown[]): Promise<void> {
     await fireEvent(element, eventName, ...values);
@@ -11,6 +11,24 @@ export async function fire(element: Element, eventName: string, ...values: unkno
 
 export function press(name: Name, role = "button"): Promise<void> {
     return fire(screen.getByRole(role, { name }), "press");
+}
+
+/** Both taps arrive before React renders again. */
+export function pressTwice(name: Name): Promise<void> {
+    const { onClick } = getButton(name).props;
+    const event = { nativeEvent: {} };
+    return perform(() => {
+        onClick(event);
+        onClick(event);
+    });
+}
+
+/** Scrolls the list that contains `element`. */
+export function scrollTo(element: Element, offset: number): Promise<void> {
+    const layoutMeasurement = { width: 390, height: 1300 };
+    const contentSize = { width: 390, height: offset + 2 * layoutMeasurement.height };
+    const nativeEvent = { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement };
+    return fire(findAncestorWithProp(element, "onScroll"), "scroll", { nativeEvent });
 }
 
 export function enterText(label: string, text: string): Promise<void> {

@@ -2,6 +2,10 @@
 import { act } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Linking, type AppStateStatus } from "react-native";
 
+import { MORPH_DURATION_MS, SHEET_DURATION_MS } from "@/constants/timing";
+
+const FRAME_DURATION_MS = 16;
+
 /** Runs `action`, then lets the messages, writes and renders that it causes finish. No time passes. */
 export async function perform(action: () => unknown): Promise<void> {
     await act(async () => {
@@ -14,6 +18,16 @@ export async function perform(action: () => unknown): Promise<void> {
 export async function advanceTime(durationMs: number): Promise<void> {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
     await perform(() => undefined);
+}
+
+/** An animation starts on the frame after the render that causes it. */
+export function finishMorph(): Promise<void> {
+    return advanceTime(MORPH_DURATION_MS + 2 * FRAME_DURATION_MS);
+}
+
+export async function finishOpeningMorph(): Promise<void> {
+    await advanceTime(SHEET_DURATION_MS);
+    await finishMorph();
 }
 
 /** Calls the listeners that were added through a mock of React Native's Jest preset and are still subscribed. */

@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { format } from "node:util";
 
 import { cleanup } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
 jest.mock("@/global.css", () => ({}));
@@ -26,6 +26,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
 jest.setTimeout(120_000);
 // React captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 12;
@@ -45,6 +46,8 @@ const IGNORED_MESSAGES = [
     // @gorhom/bottom-sheet passes dependency lists to Reanimated's hooks, and needs a native view tag.
     "Dependencies should only be used on the web",
     "Couldn't find the scrollable node handle id",
+    // A Switch that returns to its old value sends a command to its native view.
+    "dispatchCommand was called with a ref that isn't a native component",
 ];
 const consoleMessages: string[] = [];
 

@@ -1,5 +1,6 @@
 export * from "./launchApp";
 export * from "./actions";
+export * from "./contrast";
 export * from "./device";
 export { takeConsoleMessages } from "./environment";
 export * from "./queries";

@@ -6,6 +6,7 @@ import { Linking } from "react-native";
 
 import { App } from "@/app/App";
 import { dismissToast } from "@/components/ui/Toast";
+import { createPreviewLink } from "@/domain/deepLink";
 import { createFakeHelper, type FakeHelperOptions } from "@/dev/fakeHelper";
 
 import { createTestAdapters, DEFAULT_ENDPOINT, type TestAdapters } from "../testAdapters";
@@ -64,4 +65,19 @@ export async function launchApp({ isPaired = true, records = {}, url, prepare, .
         getSentMessages: (type: string) => helper.receivedMessages.filter((message) => message.type === type),
         getCurrentModeIds: () => helper.getScreens().map(({ currentModeId }) => currentModeId),
     };
+}
+
+export function createModeLink(modeId: string, screenId = "s1"): string {
+    return createPreviewLink({ computerId: COMPUTER_ID, screenId, modeId });
+}
+
+/** Starts on the Preview sheet for a mode of the Wide monitor, with Screens beneath it. */
+export function launchOnPreview(modeId = "1280x720@60") {
+    return launchApp({ url: createModeLink(modeId) });
+}
+
+/** A `prepare` option that adds "Office PC", which reports the same screen and mode ids. */
+export function pairSecondComputer({ phone }: { phone: TestAdapters }): void {
+    const helper = createFakeHelper({ helperId: "9d3b1f04-27c6-4e8a-b5d1-0c7a6e2f4b93", name: "Office PC" });
+    phone.seedPairing(helper, { address: "192.168.1.30" });
 }

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
@@ -21,7 +21,7 @@ export function getHeading(name: Name): Element {
 
 /** Testing Library recognises only the iOS switch, so this query uses the label instead of the role. */
 export function getSwitch(label: string): Element {
-    return screen.getByLabelText(label);
+    return screen.getAllByLabelText(label).find(({ props }) => props.accessibilityRole === "switch")!;
 }
 
 export function isSwitchOn(label: string): boolean {
@@ -42,6 +42,10 @@ export function getAncestry(element: Element): Element[] {
     return element.parent ? [element, ...getAncestry(element.parent)] : [element];
 }
 
+export function findAncestorWithProp(element: Element, propName: string): Element {
+    return getAncestry(element).find(({ props }) => props[propName])!;
+}
+
 /** Matches a mode's accessibility label by its start, such as "1280 × 720" or "1920 × 1080 · 60 Hz". */
 export function matchMode(modeText: string): RegExp {
     return new RegExp(`^${modeText}( ·|$)`);
@@ -55,17 +59,24 @@ export function queryModeRow(modeText: string): Element | null {
     return queryButton(matchMode(modeText));
 }
 
-/** The Mode list's section headings and row labels from top to bottom. Recycled cells are not in tree order. */
-export function getListedTexts(): string[] {
-    const list = within(screen.getByTestId("mode-list"));
-    const getTop = (element: Element) =>
+const MODE_LABEL_PATTERN = /^\d+ × \d+ ·/;
+
+/** Returns the labels from top to bottom. The list recycles its cells, so their order in the tree is arbitrary. */
+function getLabelsByPosition(elements: Element[]): string[] {
+    const getCellTop = (element: Element) =>
         getAncestry(element)
-            .map((ancestor) => getStyle(ancestor).top)
-            .find(Number.isFinite);
-    return [...list.queryAllByRole("heading"), ...list.queryAllByLabelText(/^\d+ × \d+ ·/)]
-        .filter((element) => getTop(element) !== undefined)
-        .sort((left, right) => getTop(left) - getTop(right))
-        .map(getLabel);
+            .map((ancestor) => getStyle(ancestor).top as number)
+            .find(Number.isFinite)!;
+    return elements.sort((left, right) => getCellTop(left) - getCellTop(right)).map(getLabel);
+}
+
+export function getListedModes(): string[] {
+    return getLabelsByPosition(screen.queryAllByLabelText(MODE_LABEL_PATTERN));
+}
+
+export function getListedSectionsAndModes(): string[] {
+    const headings = screen.queryAllByRole("heading", { name: /^(High-density|Standard|TV)$/ });
+    return getLabelsByPosition([...headings, ...screen.queryAllByLabelText(MODE_LABEL_PATTERN)]);
 }
 
 export function getRecentChips(screenName = "Wide monitor"): string[] {

@@ -1,0 +1,20 @@
+/** One test file loads every suite, because each file pays for loading React Native and the app, once per platform. */
+import "@/tests/support/rendered";
+
+import "./computers.suite";
+import "./pairing.suite";
+import "./screens.suite";
+import "./modeList.suite";
+import "./modeSearch.suite";
+import "./preview.suite";
+import "./labels.suite";
+import "./settings.suite";
+import "./storage.suite";
+import "./navigation.suite";
+import "./deepLinks.suite";
+import "./quickMenu.suite";
+import "./undo.suite";
+import "./trial.suite";
+import "./presets.suite";
+import "./rendering.suite";
+import "./accessibility.suite";
