@@ -90,12 +90,18 @@ describe("startScan", () => {
 describe("checkAccess", () => {
     test("returns the native result", async () => {
         nativeModule.checkLocalNetworkAccess.mockResolvedValue("granted");
-        expect(await zeroconfDiscovery.checkAccess()).toBe("granted");
+        expect(await zeroconfDiscovery.checkAccess(true)).toBe("granted");
     });
 
     test("requests a missing permission on Android only", async () => {
         nativeModule.checkLocalNetworkAccess.mockResolvedValue("denied");
         jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("granted");
-        expect(await zeroconfDiscovery.checkAccess()).toBe(Platform.select({ android: "granted", ios: "denied" }));
+        expect(await zeroconfDiscovery.checkAccess(true)).toBe(Platform.select({ android: "granted", ios: "denied" }));
+    });
+
+    test("reports a missing permission without a prompt when shouldPrompt is false", async () => {
+        nativeModule.checkLocalNetworkAccess.mockResolvedValue("denied");
+        jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("granted");
+        expect(await zeroconfDiscovery.checkAccess(false)).toBe("denied");
     });
 });

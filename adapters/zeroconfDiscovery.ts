@@ -24,9 +24,11 @@ function convertToHelpers({ name, port, addresses, txt }: FoundService): Discove
 }
 
 export const zeroconfDiscovery: Discovery = {
-    checkAccess() {
+    checkAccess(shouldPrompt) {
         const zeroconf = new Zeroconf();
-        return zeroconf.checkLocalNetworkAccess({ type: SERVICE_TYPE }).finally(() => zeroconf.removeDeviceListeners());
+        return zeroconf
+            .checkLocalNetworkAccess({ type: SERVICE_TYPE, request: shouldPrompt })
+            .finally(() => zeroconf.removeDeviceListeners());
     },
 
     startScan({ onChange, onAccessDenied }) {
