@@ -24,10 +24,25 @@ function installTextInputShim(): void {
     Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
 
-/** A phone draws no outline around a focused input, and dragging over text does not select it. */
+/**
+ * A phone draws no outline around a focused input, and dragging over text does not select it. Its switch is larger
+ * than react-native-web's, with the thumb inside the track.
+ */
+const PHONE_STYLES = `
+    input, textarea { outline: none }
+    body { user-select: none }
+    div:has(> input[role="switch"]) { width: 51px !important; height: 31px !important }
+    div:has(> input[role="switch"]:disabled) { opacity: 0.5 }
+    div:has(> input[role="switch"]) > div:first-child { height: 100%; border-radius: 16px !important }
+    div:has(> input[role="switch"]) > div:nth-child(2) {
+        width: 27px !important; height: 27px !important; margin: 2px !important; left: 0; box-shadow: none !important
+    }
+    div:has(> input[role="switch"]:checked) > div:nth-child(2) { left: 20px }
+`;
+
 function installStyleShim(): void {
     const style = document.createElement("style");
-    style.textContent = "input, textarea { outline: none } body { user-select: none }";
+    style.textContent = PHONE_STYLES;
     document.head.append(style);
 }
 

@@ -11,9 +11,12 @@ export function pairServedHelper(fakeHelper: ServedFakeHelper): StoredPairing {
 
 /** Stores `pairings` and `records` before the app first loads. A reload keeps what the app has stored since. */
 export async function seedApp(page: Page, pairings: StoredPairing[], records: StoredRecords = {}): Promise<void> {
-    const entries = [
+    const entries: [string, string][] = [
         ...encodeStoredRecords({ computers: pairings.map(({ computer }) => computer), ...records }),
-        ...pairings.map(({ secretKey, pairingSecret }) => [SECRET_STORAGE_PREFIX + secretKey, pairingSecret]),
+        ...pairings.map(({ secretKey, pairingSecret }): [string, string] => [
+            SECRET_STORAGE_PREFIX + secretKey,
+            pairingSecret,
+        ]),
     ];
     await page.addInitScript((storageEntries) => {
         if (localStorage.length > 0) return;
