@@ -71,6 +71,7 @@ export function openHelperClient(
     const enqueueEvent = createSerialQueue();
     let codec: FrameCodec | null = null;
     let isClosed = false;
+    let hasListing = false;
     let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
     let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -127,7 +128,9 @@ export function openHelperClient(
         if (isClosed) return;
         assertListingSize(payload);
         const message = parseHelperMessage(payload);
-        restartTimeout(SILENCE_TIMEOUT_MS);
+        // Until `getScreens` is answered its timeout stands, or heartbeats would prolong "connecting" without end.
+        hasListing ||= message.type === "screens";
+        if (hasListing) restartTimeout(SILENCE_TIMEOUT_MS);
         if (message.type !== "unknown") onMessage(message);
     }
 

@@ -90,6 +90,21 @@ test("forgetting publishes the next computer, and then none", async () => {
     expect(getSnapshot().title).toBe("No computer paired");
 });
 
+test("a snapshot that failed to write is published with the next change", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest.spyOn(app.device.quickPanelSnapshots, "push").mockImplementationOnce(() => {
+        throw new Error("Shared storage is unavailable");
+    });
+    setCustomLabel(app.stores, modeKey, "Presenting");
+    await advanceTime();
+    expect(getRecentTexts()).toEqual(["1280 × 720"]);
+
+    helper.unplugScreen("s3");
+    await advanceTime();
+
+    expect(getRecentTexts()).toEqual(["Presenting"]);
+});
+
 test("heartbeats publish nothing", async () => {
     const snapshotCount = app.device.quickPanelSnapshots.length;
 

@@ -8,10 +8,13 @@ import { getScreenViews } from "@/stores/screens";
 import { createFrameProxy } from "@/tests/support/frameProxy";
 import {
     advanceTime,
+    createPairedDevice,
     enableFakeTimers,
     OTHER_ENDPOINT,
     OTHER_HELPER_ID,
+    startAppWithComputer,
     startPairedApp,
+    startSecondPhone,
     startUnpairedApp,
     TARGET_MODE_ID,
 } from "@/tests/support/serviceHarness";
@@ -167,6 +170,19 @@ describe("a paired app", () => {
             new Set([DEFAULT_ENDPOINT.address]),
         );
     });
+});
+
+test("a helper that answers but sends no screens is offline after 10 s", async () => {
+    const { device, helper, proxy, computer } = createPairedDevice();
+    // The helper queues `getScreens` behind this slow switch.
+    helper.setDelay(60_000);
+    await (await startSecondPhone(helper)).applyMode();
+    app = { ...(await startAppWithComputer(device, computer.id)), helper, proxy };
+
+    await injectFrame(await signHelperMessage({ type: "heartbeatAck" }));
+    await advanceTime(10_000);
+
+    expect(app.getConnection()).toMatchObject({ status: "offline", failure: "unreachable" });
 });
 
 test("an app without a pairing opens no socket", async () => {
