@@ -6,7 +6,6 @@ import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SHEET_DURATION_MS } from "@/constants/timing";
-import { useTheme } from "@/context/ThemeContext";
 import { useCloseRoute } from "@/hooks/useAppNavigation";
 
 import { AppText } from "./AppText";
@@ -19,6 +18,15 @@ const ANIMATION = { duration: SHEET_DURATION_MS, easing: Easing.out(Easing.cubic
 
 export const SheetTextInput = cssInterop(BottomSheetTextInput, { className: "style" });
 
+// The library's own background and handle are "adjustable" controls to a screen reader, though they adjust nothing.
+function SheetBackground(): ReactNode {
+    return <View className="absolute inset-0 rounded-t-3xl bg-card" />;
+}
+
+function SheetHandle(): ReactNode {
+    return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-icon" />;
+}
+
 interface SheetProps {
     /** Disables the swipe that closes the sheet, for as long as closing needs a confirmation. */
     isSwipeLocked?: boolean;
@@ -27,7 +35,6 @@ interface SheetProps {
 
 /** The content of a transparent route: a bottom sheet as tall as its children. Closing it leaves the route. */
 export function Sheet({ isSwipeLocked = false, children }: SheetProps): ReactNode {
-    const { colors } = useTheme();
     const { top, bottom } = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const closeRoute = useCloseRoute();
@@ -46,8 +53,8 @@ export function Sheet({ isSwipeLocked = false, children }: SheetProps): ReactNod
                 topInset={top}
                 maxDynamicContentSize={height - top - TOP_MARGIN}
                 keyboardBlurBehavior="restore"
-                backgroundStyle={{ backgroundColor: colors.card, borderRadius: 24 }}
-                handleIndicatorStyle={{ backgroundColor: colors.icon, width: 40 }}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
             >
                 <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                     <View className="gap-4" style={{ paddingHorizontal: SHEET_PADDING, paddingBottom: bottom + 16 }}>
