@@ -1,6 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
+import { createElement } from "react";
+import { Platform } from "react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import { ReducedMotionConfig, ReduceMotion } from "react-native-reanimated";
 
+import { DISCOVERY_TIMEOUT_MS, SHEET_DURATION_MS } from "@/constants/timing";
 import {
     advanceTime,
     applyMode,
@@ -18,8 +22,11 @@ import {
     getHeading,
     getLabel,
     getTextContrast,
+    getWindowFrames,
+    getWindowScales,
     launchApp,
     launchOnPreview,
+    MIN_TEXT_CONTRAST,
     openLabelEditor,
     openModeList,
     openPreview,
@@ -27,10 +34,10 @@ import {
     perform,
     press,
     runAccessibilityAction,
+    takeConsoleMessages,
     toggleSwitch,
 } from "@/tests/support/rendered";
 
-const MIN_TEXT_CONTRAST = 4.5;
 /** Only these translate aria-label for the platform. On any other native view it does nothing. */
 const ARIA_HOST_TYPES = ["View", "Text", "TextInput"];
 const RECORDS = {
@@ -48,6 +55,7 @@ async function visitEveryState(helper, inspect) {
         () => press("Cancel"),
         () => press("Add computer"),
         () => press("Continue"),
+        () => advanceTime(DISCOVERY_TIMEOUT_MS),
         () => press("Back"),
         () => press("Appearance and about"),
         () => press("Back"),
@@ -91,6 +99,7 @@ function findLowContrastTexts() {
         .map((text) => `${getLabel(text)}: ${getTextContrast(text).toFixed(2)}`);
 }
 
+/** A diagram tile's background is an SVG gradient, which has no style to read. */
 function isOnArtwork(text) {
     return getAncestry(text).some(({ props }) => props.testID?.startsWith("tile-"));
 }
@@ -101,7 +110,10 @@ function findIgnoredLabels() {
 
 describe("Accessibility", () => {
     test.each(["dark", "light"])("all text meets WCAG AA contrast in the %s theme", async (appearance) => {
-        const { helper } = await launchApp({ records: { ...RECORDS, appSettings: [{ appearance }] } });
+        const { helper } = await launchApp({
+            records: { ...RECORDS, appSettings: [{ appearance }] },
+            prepare: ({ phone }) => phone.setDiscoveredHelpers([]),
+        });
         const failures = new Set();
 
         await visitEveryState(helper, () => findLowContrastTexts().forEach((failure) => failures.add(failure)));
@@ -127,6 +139,35 @@ describe("Accessibility", () => {
 
         expect(getAnnouncements()).toEqual(["Offline – showing last known modes"]);
     });
+
+    test("with reduced motion the preview switches without movement", async () => {
+        await render(createElement(ReducedMotionConfig, { mode: ReduceMotion.Always }));
+        expect(takeConsoleMessages()).toEqual([expect.stringContaining("Reduced motion setting is overwritten")]);
+        await launchOnPreview();
+        const baseFrames = getWindowFrames();
+
+        await advanceTime(SHEET_DURATION_MS);
+        await advanceTime(50);
+
+        expect(getWindowScales(baseFrames)).toEqual([2, 2, 2, 2, 2, 2]);
+    });
+
+    test("a sheet has no inert adjustable controls", async () => {
+        await launchOnPreview();
+
+        expect(screen.queryAllByRole("adjustable")).toEqual([]);
+    });
+
+    if (Platform.OS === "ios") {
+        test("a toast leaves the app reachable for VoiceOver", async () => {
+            await launchOnPreview();
+
+            await press("Apply");
+
+            const overlay = getAncestry(getButton("Undo")).find(({ type }) => type === "RNSFullWindowOverlay");
+            expect(overlay).toHaveProp("accessibilityContainerViewIsModal", false);
+        });
+    }
 
     test("the escape gesture closes a sheet", async () => {
         await launchOnPreview();

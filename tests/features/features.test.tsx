@@ -1,4 +1,4 @@
-/** One test file loads every suite, because each file pays for loading React Native and the app, once per platform. */
+/** One file loads every suite, because each test file loads React Native and the app again. Select with `-t`. */
 import "@/tests/support/rendered";
 
 import "./computers.suite";

@@ -5,6 +5,9 @@ import * as previewCaption from "@/domain/previewCaption";
 import {
     createRecents,
     enterText,
+    findAncestorWithProp,
+    fire,
+    getButton,
     getComputerRow,
     getHeading,
     launchApp,
@@ -16,6 +19,8 @@ import {
     press,
     pressAndroidBack,
     pressTwice,
+    queryButton,
+    runAccessibilityAction,
     takeConsoleMessages,
 } from "@/tests/support/rendered";
 
@@ -81,6 +86,16 @@ if (Platform.OS === "android") {
             await pressAndroidBack();
 
             expect(getHeading("Computers")).toBeOnTheScreen();
+        });
+
+        test("cancels a dialog", async () => {
+            await launchApp();
+            await runAccessibilityAction(getComputerRow(), "Forget");
+
+            await fire(findAncestorWithProp(getButton("Cancel"), "onRequestClose"), "requestClose");
+
+            expect(queryButton("Forget computer")).toBeNull();
+            expect(getComputerRow()).toBeOnTheScreen();
         });
 
         test("leaves selection mode, then the search, then the Mode list", async () => {

@@ -2,25 +2,14 @@
 import { processColor, type ColorValue } from "react-native";
 
 import { getAncestry, getStyle, type Element } from "./queries";
+import { getContrast, mixColors, type Rgb } from "./wcag";
 
-/** Channels from 0 to 1. */
-type Rgb = number[];
-
-function mixColors(backdrop: Rgb, source: Rgb, alpha: number): Rgb {
-    return backdrop.map((channel, index) => channel + (source[index] - channel) * alpha);
-}
+const BLACK = [0, 0, 0];
 
 function paintColor(backdrop: Rgb, color: ColorValue | undefined): Rgb {
     const argb = processColor(color ?? "transparent") as number;
     const [alpha, ...rgb] = [24, 16, 8, 0].map((shift) => ((argb >>> shift) & 0xff) / 255);
     return mixColors(backdrop, rgb, alpha);
-}
-
-function getLuminance(color: Rgb): number {
-    const [red, green, blue] = color.map((value) =>
-        value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-    );
-    return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 /** Back to front: the backgrounds of earlier siblings that fill the parent, then `element`'s own. */
@@ -46,8 +35,5 @@ function renderPixel(backdrop: Rgb, [layer, ...innerLayers]: Element[], textColo
 
 export function getTextContrast(text: Element): number {
     const layers = getAncestry(text).reverse();
-    const luminances = [undefined, getStyle(text).color].map((color) =>
-        getLuminance(renderPixel([0, 0, 0], layers, color)),
-    );
-    return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+    return getContrast(renderPixel(BLACK, layers), renderPixel(BLACK, layers, getStyle(text).color));
 }
