@@ -80,16 +80,18 @@ function Toolbar({ screen, state }: ModeListHeaderProps): ReactNode {
     const isSelecting = state.selectedModeIds !== null;
     return (
         <View className="-mt-1 min-h-12 flex-row items-center pb-1 pl-4 pr-2">
-            <Toggle accessibilityLabel="Show hidden" value={state.showsHidden} onChange={state.setShowsHidden} />
-            <AppText
-                variant="label"
-                tone="secondary"
-                aria-hidden
-                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-                className="flex-1 pl-3"
-            >
-                Show hidden
-            </AppText>
+            <View className="flex-1 flex-row-reverse items-center self-stretch">
+                <AppText
+                    variant="label"
+                    tone="secondary"
+                    aria-hidden
+                    maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+                    className="flex-1 pl-3"
+                >
+                    Show hidden
+                </AppText>
+                <Toggle accessibilityLabel="Show hidden" value={state.showsHidden} onChange={state.setShowsHidden} />
+            </View>
             {!isSelecting && !state.search && (
                 <IconButton
                     icon={Pencil}

@@ -1,7 +1,7 @@
 import type { DisplayMode } from "@rezmote/protocol";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { SectionHeading } from "@/components/ui/Card";
 import { useContentPadding } from "@/components/ui/Page";
@@ -84,7 +84,7 @@ export function ModeSectionList({
             keyExtractor={(item) => (item.type === "heading" ? `heading:${item.title}` : `mode:${item.mode.id}`)}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={{ paddingBottom }}
             ListHeaderComponent={header}
             ListFooterComponent={footer}

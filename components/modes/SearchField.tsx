@@ -23,7 +23,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
-                className="min-w-0 flex-1 py-2 font-inter-regular text-[16px] text-text"
+                className="min-w-0 flex-1 self-stretch py-2 font-inter-regular text-[16px] text-text"
                 {...useInputTheme()}
             />
             {query !== "" && (

@@ -61,8 +61,9 @@ export function CodeInput({ digits, onChangeText, onSubmit, hasError, isDisabled
                 keyboardType="number-pad"
                 keyboardAppearance={useTheme().scheme}
                 selectionColor="transparent"
+                // The text is tiny, so that a tap on any box puts the hidden caret after the last digit.
                 // iOS sends no touches to a view whose opacity is below 0.01, and Android draws "transparent" text black.
-                className="absolute inset-0 text-background opacity-[0.02]"
+                className="absolute inset-0 text-[1px] text-background opacity-[0.02]"
             />
         </View>
     );

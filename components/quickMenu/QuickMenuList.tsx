@@ -6,11 +6,9 @@ import type { QuickMenuItem } from "@/domain/quickMenu";
 import { playHaptic } from "@/lib/haptics";
 import type { Size } from "@/types/geometry";
 
-import { MENU_MAX_FONT_SCALE, QuickMenuRow } from "./QuickMenuRow";
+import { HOLD_DURATION_MS, MENU_MAX_FONT_SCALE, QuickMenuRow } from "./QuickMenuRow";
 
 const BASE_ROW_HEIGHT = 44;
-/** A finger that moves sooner scrolls the list. */
-const HOLD_DURATION_MS = 200;
 
 interface QuickMenuListProps {
     items: QuickMenuItem[];

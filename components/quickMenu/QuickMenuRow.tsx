@@ -12,6 +12,8 @@ import { formatModeSummary } from "@/domain/modeText";
 import type { QuickMenuItem } from "@/domain/quickMenu";
 import { joinDetails } from "@/lib/text";
 
+/** A finger that moves sooner scrolls the list. */
+export const HOLD_DURATION_MS = 200;
 export const MENU_MAX_FONT_SCALE = 1.4;
 
 interface RowContent {
@@ -84,6 +86,9 @@ export function QuickMenuRow({ item, height, isHighlighted, onSelect }: QuickMen
             role="menuitem"
             aria-label={accessibilityLabel}
             onPress={() => onSelect(item)}
+            // A hold starts the list's slide gesture. A long-press handler keeps its release from also being a press.
+            delayLongPress={HOLD_DURATION_MS}
+            onLongPress={() => undefined}
             className={`flex-row items-center gap-2 px-4 active:bg-primary/15 ${isHighlighted ? "bg-primary/15" : ""}`}
             style={{ height }}
         >
