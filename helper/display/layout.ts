@@ -11,7 +11,8 @@ export interface ScreenState {
     identity: string;
     modelName: string;
     output: Output;
-    modesById: Map<string, ModeEntry>;
+    /** Computed on each call, because a switch needs it only for the screens that change. */
+    getModesById(): Map<string, ModeEntry>;
     /** Undefined while the monitor is off. */
     currentMode: SystemMode | undefined;
 }
@@ -38,7 +39,7 @@ export function describeLayout(outputs: Output[], history: ConnectorHistory): La
         identity: monitor.identity,
         modelName: output.isBuiltIn ? BUILT_IN_NAME : output.name?.trim() || edid?.name || output.systemId,
         output,
-        modesById: describeModes(output, edid?.nativeSize),
+        getModesById: () => describeModes(output, edid?.nativeSize),
         currentMode: getCurrentSystemMode(output),
     }));
 }
@@ -61,7 +62,7 @@ export function listScreens(layout: Layout): Screen[] {
     return activeScreens.map((screen) => {
         const { output, currentMode } = screen;
         const { width, height } = getLayoutSize(output, currentMode);
-        const modes = [...screen.modesById.values()].map(({ mode }) => mode);
+        const modes = [...screen.getModesById().values()].map(({ mode }) => mode);
         return {
             id: screen.id,
             name: getUniqueName(screen, activeScreens),

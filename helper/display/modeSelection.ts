@@ -31,7 +31,7 @@ function canMirror(first: ModeChoice, second: ModeChoice): boolean {
 /** The mode in which `screen` goes on mirroring `source`: its current one, or else progressive at the nearest rate. */
 function findMirrorMode(screen: ActiveScreenState, source: ModeChoice): SystemMode {
     const getRateDifference = (mode: SystemMode): number => Math.abs(mode.refreshHz - source.mode.refreshHz);
-    const alternatives = [...screen.modesById.values()]
+    const alternatives = [...screen.getModesById().values()]
         .map(({ systemMode }) => systemMode)
         .sort((a, b) => Number(a.interlaced) - Number(b.interlaced) || getRateDifference(a) - getRateDifference(b));
     const mirrorMode = [screen.currentMode, ...alternatives].find((mode) => canMirror({ screen, mode }, source));
@@ -42,7 +42,7 @@ function findMirrorMode(screen: ActiveScreenState, source: ModeChoice): SystemMo
 function resolveSelection(screens: ActiveScreenState[], { screenId, modeId }: Selection): ModeChoice {
     const screen = screens.find(({ id }) => id === screenId);
     if (!screen) throw new DisplayError(SCREEN_NOT_CONNECTED);
-    const entry = screen.modesById.get(modeId);
+    const entry = screen.getModesById().get(modeId);
     if (!entry) throw new DisplayError("Mode not available");
     return { screen, mode: entry.systemMode };
 }
