@@ -101,7 +101,13 @@ export function ModeBrowser({ screen }: { screen: ScreenView }): ReactNode {
     const state = useModeListState(screen);
     const { selectedModeIds } = state;
     const screenKey = { computerId: screen.computerId, screenId: screen.id };
-    const openPreview = (modeId: string): void => navigation.navigate("Preview", { ...screenKey, modeId });
+
+    function handlePress(modeId: string): void {
+        // The release of a long-press arrives when the Label editor is already open.
+        if (!navigation.isFocused()) return;
+        if (selectedModeIds) state.toggleSelection(modeId);
+        else navigation.navigate("Preview", { ...screenKey, modeId });
+    }
 
     return (
         <>
@@ -113,7 +119,7 @@ export function ModeBrowser({ screen }: { screen: ScreenView }): ReactNode {
                 scrollResetKey={state.search}
                 header={<ListHeader screen={screen} state={state} />}
                 footer={<ListFooter state={state} />}
-                onPress={selectedModeIds ? state.toggleSelection : openPreview}
+                onPress={handlePress}
                 onEditLabel={(modeId) => navigation.navigate("LabelEditor", { ...screenKey, modeId })}
                 onUnhide={(modeId) => setModesHidden(stores, screenKey, [modeId], false)}
             />

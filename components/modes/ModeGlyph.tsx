@@ -18,12 +18,11 @@ interface ModeGlyphProps {
 export function ModeGlyph({ mode, maxSide, isCurrent }: ModeGlyphProps): ReactNode {
     const longSide = Math.max(mode.width, mode.height);
     const scale = (BOX_SIZE * (MIN_FRACTION + ((1 - MIN_FRACTION) * longSide) / maxSide)) / longSide;
+    const width = mode.width * scale;
     return (
-        <View className="items-center justify-center" style={{ width: BOX_SIZE, height: BOX_SIZE }}>
-            <View
-                className={`rounded-[3px] border-[1.5px] ${isCurrent ? "border-primary-text bg-primary/20" : "border-icon"}`}
-                style={{ width: mode.width * scale, height: mode.height * scale }}
-            />
-        </View>
+        <View
+            className={`rounded-[3px] border-[1.5px] ${isCurrent ? "border-primary-text bg-primary/20" : "border-icon"}`}
+            style={{ width, height: mode.height * scale, marginHorizontal: (BOX_SIZE - width) / 2 }}
+        />
     );
 }

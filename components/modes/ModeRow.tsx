@@ -1,10 +1,9 @@
 import type { DisplayMode } from "@rezmote/protocol";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
+import { Pressable, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, type TextTone } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Checkmark } from "@/components/ui/Checkmark";
 import { Icon } from "@/components/ui/Icon";
@@ -12,7 +11,6 @@ import { formatAspectRatio } from "@/domain/aspectRatio";
 import { formatDensity, formatRate, formatSize, getDefaultLabel } from "@/domain/modeText";
 import type { ScreenView } from "@/domain/screenView";
 import { mergeClassNames } from "@/lib/classNames";
-import { playHaptic } from "@/lib/haptics";
 import { joinDetails } from "@/lib/text";
 
 import { ModeGlyph } from "./ModeGlyph";
@@ -29,6 +27,7 @@ export interface ModeRowHandlers {
 }
 
 interface ModeRowProps extends ModeRowHandlers {
+    onPressIn(modeId: string): void;
     screen: ScreenView;
     mode: DisplayMode;
     maxSide: number;
@@ -40,10 +39,19 @@ interface ModeRowProps extends ModeRowHandlers {
     isSelected: boolean | undefined;
 }
 
-function InterlacedMarker(): ReactNode {
+function ModeTitle({ mode, tone }: { mode: DisplayMode; tone: TextTone }): ReactNode {
+    const title = (
+        <AppText variant="rowTitle" tone={tone}>
+            {formatSize(mode)}
+        </AppText>
+    );
+    if (!mode.interlaced) return title;
     return (
-        <View className="min-w-[18px] items-center rounded-full bg-raised px-1 py-px">
-            <AppText variant="badge">i</AppText>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {title}
+            <View className="min-w-[18px] items-center rounded-full bg-raised px-1 py-px">
+                <AppText variant="badge">i</AppText>
+            </View>
         </View>
     );
 }
@@ -70,42 +78,14 @@ export function ModeRow({
         mode.isHiDpi && "high-density",
     );
 
-    function editLabel(): void {
-        playHaptic("longPress");
-        handlers.onEditLabel(mode.id);
-    }
-
-    const renderContent = ({ pressed }: { pressed: boolean }): ReactNode => (
-        <View className={`grow flex-row items-center gap-3 px-4 py-2 ${pressed ? "bg-raised" : ""}`}>
-            {isSelecting ? (
-                <View className="w-8 items-center">
-                    <Checkmark isChecked={isSelected} />
-                </View>
-            ) : (
-                <ModeGlyph mode={mode} maxSide={maxSide} isCurrent={isCurrent && !isMuted} />
-            )}
-            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-                <View className="max-w-full">
-                    <View className="flex-row flex-wrap items-center gap-x-1.5">
-                        <AppText variant="rowTitle" tone={isMuted && !isHidden ? "secondary" : "default"}>
-                            {formatSize(mode)}
-                        </AppText>
-                        {mode.interlaced && <InterlacedMarker />}
-                    </View>
-                    <AppText variant="caption" tone={isHidden ? "default" : "secondary"}>
-                        {joinDetails(
-                            rate,
-                            formatAspectRatio(mode),
-                            mode.isHiDpi && formatDensity(mode),
-                            isHidden && isSelecting && "Hidden",
-                        )}
-                    </AppText>
-                </View>
-                <ModeLabelBadge mode={mode} customLabel={customLabel} isMuted={isHidden || isMuted} />
-            </View>
-            {isCurrent && <Icon icon={Check} color={isMuted ? "secondary" : "primary-text"} />}
-        </View>
+    const details = joinDetails(
+        rate,
+        formatAspectRatio(mode),
+        mode.isHiDpi && formatDensity(mode),
+        isHidden && isSelecting && "Hidden",
     );
+    const stateText = joinDetails(customLabel ?? getDefaultLabel(mode), isCurrent && "Current", isHidden && "Hidden");
+    const isHighlighted = isCurrent && !isMuted;
 
     return (
         <View
@@ -115,24 +95,35 @@ export function ModeRow({
                 isLast && "rounded-b-2xl",
             )}
         >
-            {isCurrent && !isMuted && <View className="absolute inset-0 bg-primary/10" />}
+            {isHighlighted && <View className="absolute inset-0 bg-primary/10" />}
             <Pressable
                 role="button"
-                // This Pressable is a native button, which does not read the aria-* aliases.
-                accessibilityState={{ selected: isSelected }}
-                accessibilityLabel={joinDetails(
-                    description,
-                    customLabel ?? getDefaultLabel(mode),
-                    isCurrent && "Current",
-                    isHidden && "Hidden",
-                )}
+                aria-selected={isSelected}
+                aria-label={joinDetails(description, stateText)}
                 accessibilityActions={ACCESSIBILITY_ACTIONS}
-                onAccessibilityAction={editLabel}
+                onAccessibilityAction={() => handlers.onEditLabel(mode.id)}
                 onPress={() => handlers.onPress(mode.id)}
-                onLongPress={editLabel}
-                style={{ flex: 1, opacity: isHidden ? HIDDEN_OPACITY : 1 }}
+                onPressIn={() => handlers.onPressIn(mode.id)}
+                className="flex-1 flex-row items-center gap-3 px-4 py-2 active:bg-raised"
+                style={{ opacity: isHidden ? HIDDEN_OPACITY : 1 }}
             >
-                {renderContent}
+                {isSelecting ? (
+                    <View className="w-8 items-center">
+                        <Checkmark isChecked={isSelected} />
+                    </View>
+                ) : (
+                    <ModeGlyph mode={mode} maxSide={maxSide} isCurrent={isHighlighted} />
+                )}
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                    <View className="max-w-full">
+                        <ModeTitle mode={mode} tone={isMuted && !isHidden ? "secondary" : "default"} />
+                        <AppText variant="caption" tone={isHidden ? "default" : "secondary"}>
+                            {details}
+                        </AppText>
+                    </View>
+                    <ModeLabelBadge mode={mode} customLabel={customLabel} isMuted={isHidden || isMuted} />
+                </View>
+                {isCurrent && <Icon icon={Check} color={isMuted ? "secondary" : "primary-text"} />}
             </Pressable>
             {isHidden && !isSelecting && (
                 <Button

@@ -2,14 +2,20 @@ import type { DisplayMode } from "@rezmote/protocol";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
+import { GestureDetector, useLongPressGesture } from "react-native-gesture-handler";
 
 import { SectionHeading } from "@/components/ui/Card";
 import { useContentPadding } from "@/components/ui/Page";
 import { buildModeSections } from "@/domain/modeSections";
 import type { ScreenView } from "@/domain/screenView";
 import { useConnection } from "@/hooks/useComputer";
+import { playHaptic } from "@/lib/haptics";
 
 import { ModeRow, type ModeRowHandlers } from "./ModeRow";
+
+/** About one screenful, so that the first render needs one measuring pass instead of several. */
+const INITIAL_RENDER = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 250;
 
 type ListItem =
     { type: "heading"; title: string } | { type: "mode"; mode: DisplayMode; isFirst: boolean; isLast: boolean };
@@ -52,6 +58,27 @@ export function ModeSectionList({
     useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
     const maxSide = screen.modes.reduce((side, mode) => Math.max(side, mode.width, mode.height), 1);
 
+    // One gesture serves all rows, which makes a row much cheaper to mount.
+    const pressedModeId = useRef<string | null>(null);
+
+    function setPressedModeId(modeId: string | null): void {
+        pressedModeId.current = modeId;
+    }
+
+    function handleLongPress(): void {
+        if (pressedModeId.current === null) return;
+        playHaptic("longPress");
+        handlers.onEditLabel(pressedModeId.current);
+    }
+
+    const handleRelease = (): void => setPressedModeId(null);
+    const longPress = useLongPressGesture({
+        testID: "mode-long-press",
+        runOnJS: true,
+        onActivate: handleLongPress,
+        onFinalize: handleRelease,
+    });
+
     function renderItem({ item }: { item: ListItem }): ReactElement {
         if (item.type === "heading") {
             return (
@@ -69,25 +96,34 @@ export function ModeSectionList({
                 isLast={item.isLast}
                 isMuted={isOffline}
                 isSelected={selectedModeIds?.has(item.mode.id)}
+                onPressIn={setPressedModeId}
                 {...handlers}
             />
         );
     }
 
     return (
-        <FlashList
-            ref={list}
-            testID="mode-list"
-            data={buildListItems(screen, modes)}
-            renderItem={renderItem}
-            getItemType={(item) => item.type}
-            keyExtractor={(item) => (item.type === "heading" ? `heading:${item.title}` : `mode:${item.mode.id}`)}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
-            contentContainerStyle={{ paddingBottom }}
-            ListHeaderComponent={header}
-            ListFooterComponent={footer}
-        />
+        <GestureDetector gesture={longPress}>
+            <View collapsable={false} className="flex-1">
+                <FlashList
+                    ref={list}
+                    testID="mode-list"
+                    data={buildListItems(screen, modes)}
+                    renderItem={renderItem}
+                    drawDistance={DRAW_DISTANCE}
+                    overrideProps={INITIAL_RENDER}
+                    getItemType={(item) => item.type}
+                    keyExtractor={(item) =>
+                        item.type === "heading" ? `heading:${item.title}` : `mode:${item.mode.id}`
+                    }
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    keyboardShouldPersistTaps="handled"
+                    onScrollBeginDrag={Keyboard.dismiss}
+                    contentContainerStyle={{ paddingBottom }}
+                    ListHeaderComponent={header}
+                    ListFooterComponent={footer}
+                />
+            </View>
+        </GestureDetector>
     );
 }

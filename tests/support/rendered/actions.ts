@@ -1,5 +1,6 @@
 /** What a user does on the phone. Each action resolves when the app and the helper are idle again. */
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 import { advanceTime, perform } from "./device";
 import { findAncestorWithProp, getButton, getModeRow, getSwitch, isSwitchOn, type Element, type Name } from "./queries";
@@ -82,8 +83,12 @@ export function openPreview(modeText: string): Promise<void> {
 }
 
 /** From the Mode list. */
-export function openLabelEditor(modeText: string): Promise<void> {
-    return fire(getModeRow(modeText), "longPress");
+export async function openLabelEditor(modeText: string): Promise<void> {
+    const longPress = createGestureController("mode-long-press");
+    await perform(() => longPress.begin());
+    await fire(getModeRow(modeText), "pressIn");
+    await perform(() => longPress.activate());
+    await perform(() => longPress.end());
 }
 
 /** From the Mode list. */
