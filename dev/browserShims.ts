@@ -1,7 +1,7 @@
 import * as Linking from "expo-linking";
 import { TextInput } from "react-native";
 
-import { INITIAL_LINK_PARAMETER, LINK_EVENT, OPEN_SETTINGS_EVENT } from "./previewInterface";
+import { INITIAL_LINK_PARAMETER, LINK_EVENT } from "./previewInterface";
 
 /** In a browser expo-linking reports only the page's own URL, and `openSettings` throws. */
 function installLinkingShim(): void {
@@ -14,7 +14,6 @@ function installLinkingShim(): void {
         },
         async openSettings() {
             console.info("A phone would open the system settings. Type `allow` in the `npm run dev` terminal.");
-            window.dispatchEvent(new Event(OPEN_SETTINGS_EVENT));
         },
     });
 }

@@ -15,9 +15,6 @@ export const INITIAL_LINK_PARAMETER = "link";
 /** A `CustomEvent` on `window` whose `detail` is a link for the running app. */
 export const LINK_EVENT = "rezmote:link";
 
-/** An `Event` on `window`, dispatched when the app opens the system settings. */
-export const OPEN_SETTINGS_EVENT = "rezmote:open-settings";
-
 /** The storage key of the props that the app last published to the Quick panel. */
 export const QUICK_PANEL_STORAGE_KEY = "dev.quickPanel";
 

@@ -4,7 +4,7 @@ import { getErrorMessage } from "../errors";
 const UNSAFE_CHARACTERS = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
 const MAX_NAME_LENGTH = 60;
 
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
     return text.replace(UNSAFE_CHARACTERS, "\uFFFD");
 }
 

@@ -8,7 +8,7 @@ import { LaunchAtLoginError, type LoginEntry } from "./loginEntry";
 export const RUN_KEY = "Software\\Microsoft\\Windows\\CurrentVersion\\Run";
 /** Task Manager and Settings record here which Run values the user has disabled. */
 export const STARTUP_APPROVED_KEY = "Software\\Microsoft\\Windows\\CurrentVersion\\Explorer\\StartupApproved\\Run";
-export const VALUE_NAME = "Rezmote helper";
+const VALUE_NAME = "Rezmote helper";
 
 const STARTUP_DISABLED_BIT = 1;
 const MAX_RUN_COMMAND_LENGTH = 260;

@@ -1,6 +1,6 @@
 import { createPreviewLink } from "@/domain/deepLink";
 
-import { openColdLink, openWarmLink } from "../support/browser/deviceActions";
+import { openColdLink, openWarmLink, readQuickPanelProps } from "../support/browser/deviceActions";
 import { getButton, pressButton, tapBackdrop } from "../support/browser/userActions";
 import { expect, getCurrentModeId, getHeading, INITIAL_MODE_ID, RECENT_MODE_ID, test } from "./fixtures";
 
@@ -46,4 +46,13 @@ test("a cold link shows the cached mode before the helper answers", async ({ pag
 
     fakeHelper.setSilent(false);
     await expect(getButton(page, "Apply")).toBeEnabled();
+});
+
+test("the link that the app publishes for a recent mode opens that mode's sheet", async ({ page, computerId }) => {
+    await expect.poll(async () => JSON.stringify(await readQuickPanelProps(page))).toContain(createLink(computerId));
+    const { screens } = await readQuickPanelProps(page);
+
+    await openColdLink(page, screens[0].recentModes.find(({ text }) => text === "1280 × 720").url);
+
+    await expect(getHeading(page, "1280 × 720")).toBeVisible();
 });

@@ -9,7 +9,6 @@ import type { Socket, SocketHandlers } from "../../types/adapters";
 
 export type OpenSocket = (handlers: SocketHandlers) => Socket;
 export type Message = Record<string, any>;
-export type RawConnection = Awaited<ReturnType<typeof openConnection>>;
 export type SignedClient = Awaited<ReturnType<typeof authenticate>>;
 
 export interface Credentials {

@@ -6,7 +6,6 @@ import { promisify } from "node:util";
 
 import { IO_FLAGS } from "../../../../helper/backends/macos/toOutput";
 
-export type QuartzLibrary = Awaited<ReturnType<typeof buildQuartzLibrary>>;
 type Fault = "crashOnNames" | "hangOnRead" | "ignoreCompletion" | "refuseCompletion" | "refuseLastDisplay";
 
 /** In the order of the columns of `displays.txt`. */
