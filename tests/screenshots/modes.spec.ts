@@ -1,9 +1,22 @@
+import { expect, type Page } from "@playwright/test";
+
 import { createDeskScreens } from "@/dev/fakeDesk";
 
-import { findModeRow, longPress, openComputer, openModeList, pressButton } from "../support/browser/userActions";
+import {
+    findModeRow,
+    getButton,
+    longPress,
+    openComputer,
+    openModeList,
+    pressButton,
+} from "../support/browser/userActions";
 import { describeVariants, test } from "./capture";
 
-const CHIP_720P = "Recent mode 1280 × 720, Wide monitor";
+/** Waits for the sheet to arrive, since Playwright would scroll its container to reach a button sooner. */
+async function openPreview(page: Page): Promise<void> {
+    await pressButton(page, "Recent mode 1280 × 720, Wide monitor");
+    await expect(getButton(page, "Apply")).toBeInViewport({ ratio: 1 });
+}
 
 describeVariants(() => {
     test("Mode list", async ({ page, openDesk, fakeHelper, capture }) => {
@@ -74,7 +87,7 @@ describeVariants(() => {
             await capture(name, expectedText);
             await page.mouse.click(10, 10);
         }
-        await pressButton(page, CHIP_720P);
+        await openPreview(page);
         await capture("preview", "Windows look 2× larger");
         await pressButton(page, "Now");
         await capture("preview-now", "Windows look 2× larger");
@@ -92,7 +105,7 @@ describeVariants(() => {
         await openDesk();
         await openComputer(page);
         fakeHelper.setSilent(true);
-        await pressButton(page, CHIP_720P);
+        await openPreview(page);
         await pressButton(page, "Apply");
         await capture("preview-pending", "Apply");
         await capture("preview-no-response", "No response – mode may not have changed");
@@ -103,8 +116,7 @@ describeVariants(() => {
     test("Trial", async ({ page, openDesk, capture }) => {
         await openDesk();
         await openComputer(page);
-        await pressButton(page, CHIP_720P);
-        await capture("trial-offer", "Try for 15 s");
+        await openPreview(page);
         await pressButton(page, "Try for 15 s");
         await capture("trial", "Keep this mode?");
         await page.mouse.click(10, 10);
