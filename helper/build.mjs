@@ -17,6 +17,8 @@ const { outputFiles } = await build({
     absWorkingDir: helperDirectory,
     entryPoints,
     outdir: outputDirectory,
+    // Otherwise protocol/ would use the root tsconfig.json, which extends Expo's.
+    tsconfig: "tsconfig.json",
     bundle: true,
     platform: "node",
     target: "node20",
