@@ -47,7 +47,16 @@ export async function startHelper(
 
     const stateFile = openStateFile(stateDirectory);
     if (stateFile.isNew) stateFile.save();
-    const display = await openDisplayController();
+    const display = await openDisplayController(process.env, {
+        listConnectors: stateFile.listConnectors,
+        saveConnectors(records) {
+            try {
+                stateFile.saveConnectors(records);
+            } catch (error) {
+                reportError("Could not save the monitors' connectors", error);
+            }
+        },
+    });
     addCleanup(() => display.close());
 
     const identity = { helperId: stateFile.helperId, name: hostname().replace(/\..*/, "") || "Computer" };

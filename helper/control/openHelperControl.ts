@@ -6,12 +6,14 @@ import { openStateFile } from "../state/stateFile";
 import { isHelperRunning, prepareControlAddress } from "./controlChannel";
 import { createRemoteControl, type HelperControl, summarizeClient } from "./controlRequests";
 
-async function runWithDisplay<Result>(operation: (display: DisplayController) => Promise<Result>): Promise<Result> {
-    const display = await openDisplayController();
-    return operation(display).finally(() => display.close());
-}
-
 function createDirectControl(stateDirectory: string): HelperControl {
+    async function runWithDisplay<Result>(operation: (display: DisplayController) => Promise<Result>): Promise<Result> {
+        // Only a running helper records connectors; a single command reads them, to report the same ids.
+        const { listConnectors } = openStateFile(stateDirectory);
+        const display = await openDisplayController(process.env, { listConnectors, saveConnectors: () => undefined });
+        return operation(display).finally(() => display.close());
+    }
+
     return {
         openPairing: () => Promise.reject(new Error("The helper is not running. Start it with: npm run helper")),
         readScreens: () =>

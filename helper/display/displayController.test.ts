@@ -317,3 +317,15 @@ test("close waits for a running change, and no later call reconnects", async () 
     expect(backend.summarize()).toEqual(SWITCHED_LAYOUT);
     expect(backend.disconnect).toHaveBeenCalledTimes(1);
 });
+
+test("a monitor keeps its id when its twin is plugged into an earlier connector between two runs", async () => {
+    let records = [];
+    const connectorStore = { listConnectors: () => records, saveConnectors: (newRecords) => (records = newRecords) };
+    const outputs = [createOutput("DP-2", [MEDIUM], { identity: "twin" })];
+    const readScreens = () => createDisplayController(createMemoryBackend(outputs), connectorStore).getScreens();
+    const [{ id }] = await readScreens();
+
+    outputs.push(createOutput("DP-1", [MEDIUM], { identity: "twin", x: 1920 }));
+
+    expect(await readScreens()).toMatchObject([{ id }, { id: `${id}-2` }]);
+});

@@ -7,7 +7,7 @@ import { callBackend } from "./backendCall";
 import { createChangeMonitor } from "./changeMonitor";
 import { describeLayout, type Layout, listScreens } from "./layout";
 import { chooseModes, SCREEN_NOT_CONNECTED } from "./modeSelection";
-import type { ConnectorHistory } from "./screenIds";
+import { createConnectorHistory, getConnectorRecords, type ConnectorStore } from "./screenIds";
 import {
     arrangeTargets,
     findUnmetTargets,
@@ -23,9 +23,10 @@ export const READ_TIMEOUT_MS = 5000;
 export const WRITE_TIMEOUT_MS = 15_000;
 
 /** Builds the behaviour that every display system shares on top of `backend`. */
-export function createDisplayController(backend: DisplayBackend): DisplayController {
+export function createDisplayController(backend: DisplayBackend, connectorStore?: ConnectorStore): DisplayController {
     const enqueue = createSerialQueue();
-    const connectorHistory: ConnectorHistory = new Map();
+    let savedRecords = connectorStore?.listConnectors() ?? [];
+    const connectorHistory = createConnectorHistory(savedRecords);
     const changeMonitor = createChangeMonitor(backend, () => enqueue(async () => listScreens(await readLayout())));
     /** The arrangement that the user made, and what the latest change turned it into. */
     let lastChange: { original: Rectangle[]; result: Rectangle[] } | undefined;
@@ -38,7 +39,11 @@ export function createDisplayController(backend: DisplayBackend): DisplayControl
             timeoutMs: READ_TIMEOUT_MS,
             failureMessage: "The screens could not be read",
         });
-        return describeLayout(outputs, connectorHistory);
+        const layout = describeLayout(outputs, connectorHistory);
+        const records = getConnectorRecords(connectorHistory);
+        if (!isDeepStrictEqual(records, savedRecords)) connectorStore?.saveConnectors(records);
+        savedRecords = records;
+        return layout;
     }
 
     function writeLayout(targets: ScreenTarget[], options: WriteOptions): Promise<void> {

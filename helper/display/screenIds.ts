@@ -8,6 +8,17 @@ export interface Monitor {
 /** For each identity, the connector on which each of its monitors was last seen. The index tells twins apart. */
 export type ConnectorHistory = Map<string, string[]>;
 
+export interface ConnectorRecord {
+    identity: string;
+    connectors: string[];
+}
+
+/** Keeps the history across restarts, so that twins never swap ids. `saveConnectors` must not throw. */
+export interface ConnectorStore {
+    listConnectors(): ConnectorRecord[];
+    saveConnectors(records: ConnectorRecord[]): void;
+}
+
 const ID_LENGTH = 12;
 
 /** Puts DP-9 before DP-10. A numeric collator would do the same, but its locale data stays in memory. */
@@ -26,6 +37,14 @@ export function recordConnectors(history: ConnectorHistory, monitors: Monitor[])
         connectors[vacantIndex === -1 ? connectors.length : vacantIndex] = connector;
         history.set(identity, connectors);
     }
+}
+
+export function createConnectorHistory(records: ConnectorRecord[]): ConnectorHistory {
+    return new Map(records.map(({ identity, connectors }) => [identity, [...connectors]]));
+}
+
+export function getConnectorRecords(history: ConnectorHistory): ConnectorRecord[] {
+    return [...history].map(([identity, connectors]) => ({ identity, connectors: [...connectors] }));
 }
 
 /** The identity is hashed because it can hold a serial number, and frames are readable on the network. */

@@ -31,6 +31,17 @@ test.each([
 
     expect(stateFile.helperId).toBe("5f0c1a52-8f3e-4b7d-9a41-6d2e7c90b318");
     expect(stateFile.listClients()).toEqual([CLIENT]);
+    expect(stateFile.listConnectors()).toEqual([{ identity: "twin", connectors: ["DP-2", "DP-1"] }]);
+});
+
+test("saving connectors keeps the clients", () => {
+    writeFileSync(filePath, FIXTURE);
+    const records = [{ identity: "other", connectors: ["HDMI-1", "HDMI-2"] }];
+
+    openStateFile(directory).saveConnectors(records);
+
+    expect(openStateFile(directory).listConnectors()).toEqual(records);
+    expect(openStateFile(directory).listClients()).toEqual([CLIENT]);
 });
 
 test("opening writes nothing", () => {

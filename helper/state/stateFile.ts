@@ -7,6 +7,7 @@ import writeFileAtomic from "write-file-atomic";
 import * as z from "zod";
 
 import type { ClientStore, PairedClient } from "../core/types";
+import type { ConnectorRecord } from "../display/screenIds";
 import { getErrorCode, getErrorMessage } from "../errors";
 
 const STATE_VERSION = 1;
@@ -22,6 +23,7 @@ const stateSchema = z.object({
             pairedAt: z.iso.datetime({ offset: true }),
         }),
     ),
+    monitors: z.array(z.object({ identity: z.string(), connectors: z.array(z.string()) })).default([]),
 });
 
 type State = z.infer<typeof stateSchema>;
@@ -31,6 +33,8 @@ export interface StateFile extends ClientStore {
     /** True if there was no file; `save` then stores the new identity. */
     isNew: boolean;
     listClients(): PairedClient[];
+    listConnectors(): ConnectorRecord[];
+    saveConnectors(records: ConnectorRecord[]): void;
     save(): void;
 }
 
@@ -67,10 +71,10 @@ function readState(filePath: string): State | undefined {
 export function openStateFile(stateDirectory: string): StateFile {
     const filePath = path.join(stateDirectory, "state.json");
     const storedState = readState(filePath);
-    let state: State = storedState ?? { version: STATE_VERSION, helperId: randomUUID(), clients: [] };
+    let state: State = storedState ?? { version: STATE_VERSION, helperId: randomUUID(), clients: [], monitors: [] };
 
-    function saveClients(clients: PairedClient[]): void {
-        const nextState = { ...state, clients };
+    function saveChanges(changes: Partial<State>): void {
+        const nextState = { ...state, ...changes };
         writeFileAtomic.sync(filePath, `${JSON.stringify(nextState, null, 4)}\n`, { mode: 0o600 });
         state = nextState;
     }
@@ -80,8 +84,10 @@ export function openStateFile(stateDirectory: string): StateFile {
         isNew: storedState === undefined,
         listClients: () => state.clients,
         find: (clientId) => state.clients.find((client) => client.clientId === clientId),
-        add: (client) => saveClients([...state.clients, client]),
-        remove: (clientId) => saveClients(state.clients.filter((client) => client.clientId !== clientId)),
-        save: () => saveClients(state.clients),
+        add: (client) => saveChanges({ clients: [...state.clients, client] }),
+        remove: (clientId) => saveChanges({ clients: state.clients.filter((client) => client.clientId !== clientId) }),
+        listConnectors: () => state.monitors,
+        saveConnectors: (monitors) => saveChanges({ monitors }),
+        save: () => saveChanges({}),
     };
 }
