@@ -29,7 +29,7 @@ export function PairingCodeScreen({ navigation, route: { params: helper } }: Rou
     const { stores, pairing } = useServices();
     const openComputer = useOpenComputer();
     const { height, fontScale } = useWindowDimensions();
-    const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
+    const canFitIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
     const lockout = useRecord(stores.pairingLockouts, ({ helperId }) => helperId === helper.helperId);
     const lockoutSeconds = useCountdown(lockout?.deadline);
     const [result, setResult] = useState<PairingResult | null>(null);
@@ -68,9 +68,9 @@ export function PairingCodeScreen({ navigation, route: { params: helper } }: Rou
                 <HeaderTitle title={helper.name} subtitle={formatEndpoint(helper)} />
             </Header>
             <PageContent>
-                <View className={hasRoomForIcon ? "py-3" : ""}>
+                <View className={canFitIcon ? "py-3" : ""}>
                     <Introduction
-                        icon={hasRoomForIcon ? KeyRound : undefined}
+                        icon={canFitIcon ? KeyRound : undefined}
                         title="Enter the pairing code"
                         message={`The helper shows a ${PAIRING_CODE_LENGTH}-digit code on your computer.`}
                     />

@@ -12,7 +12,7 @@ export interface RecordsState<Item> {
 }
 
 /** Appends each text that is not there yet as a line of `<key>.rejected`. */
-async function setAside(storage: KeyValueStorage, key: string, rejectedTexts: string[]): Promise<void> {
+async function storeRejectedTexts(storage: KeyValueStorage, key: string, rejectedTexts: string[]): Promise<void> {
     const rejectedKey = `${key}.rejected`;
     const existingText = (await storage.getItem(rejectedKey)) ?? "";
     const newLines = rejectedTexts.map((text) => `${text}\n`).filter((line) => !existingText.includes(line));
@@ -21,7 +21,7 @@ async function setAside(storage: KeyValueStorage, key: string, rejectedTexts: st
 
 /**
  * The zustand persist storage of one store. It validates each record, and writes only after it has read the key
- * without putting data at risk. `onProblem` receives null when a failed write has been made good.
+ * without putting data at risk. `onProblem` receives null when a write succeeds after a failed one.
  */
 export function createRecordStorage<Item>(
     storage: KeyValueStorage,
@@ -45,7 +45,7 @@ export function createRecordStorage<Item>(
         }
         try {
             if (rejectedTexts.length > 0) {
-                await setAside(storage, key, rejectedTexts);
+                await storeRejectedTexts(storage, key, rejectedTexts);
                 await storage.setItem(key, encodeRecords(records, format));
                 reportProblem("damaged");
             }

@@ -25,10 +25,10 @@ const MIN_MENU_BAR_HEIGHT = 54;
 function getTileCaption({ screens, width, height }: ArrangementTile<ScreenView>): string | null {
     if (width < MIN_CAPTION_TILE.width || height < MIN_CAPTION_TILE.height) return null;
     const [screen] = screens;
-    const hasRoom = width >= MIN_SIZE_CAPTION_WIDTH;
-    if (screens.length > 1 && hasRoom) return "Mirrored";
+    const canFitSizeCaption = width >= MIN_SIZE_CAPTION_WIDTH;
+    if (screens.length > 1 && canFitSizeCaption) return "Mirrored";
     if (screen.isMain) return "Main";
-    return hasRoom ? formatSize({ width: screen.size[0], height: screen.size[1] }) : null;
+    return canFitSizeCaption ? formatSize({ width: screen.size[0], height: screen.size[1] }) : null;
 }
 
 interface TileProps {
