@@ -1,5 +1,6 @@
 import { type RunningServer, startWebSocketServer } from "../helper/server/webSocketServer";
 import type { FakeHelper } from "./fakeHelper";
+import { LOOPBACK_ADDRESS } from "./httpServer";
 
 /** Serves `fakeHelper` on loopback through the helper's real WebSocket server. Port 0 picks a free port. */
 export function serveFakeHelper(
@@ -7,7 +8,7 @@ export function serveFakeHelper(
     { port = 0, allowedOrigins = [] }: { port?: number; allowedOrigins?: string[] } = {},
 ): Promise<RunningServer> {
     return startWebSocketServer({
-        host: "127.0.0.1",
+        host: LOOPBACK_ADDRESS,
         port,
         allowedOrigins,
         acceptConnection,

@@ -2,7 +2,7 @@ import type { Selection } from "@rezmote/protocol";
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { includesAnyScreen } from "@/services/applyService";
+import { isBlockingRequest } from "@/services/applyService";
 import { updateRecords } from "@/stores/recordStore";
 import type { ApplyRequest } from "@/stores/runtimeRecords";
 
@@ -28,8 +28,8 @@ function hasSameSelections(request: ApplyRequest, selections: Selection[]): bool
 /** Applies `selections` for a sheet. If the sheet closes, the request continues and a toast reports the result. */
 export function useApplyRequest(computerId: string, selections: Selection[]): ApplyRequestHandle {
     const { stores, modes } = useServices();
-    const pendingRequests = useRecords(stores.applyRequests).filter(
-        (other) => other.state === "pending" && includesAnyScreen(other, computerId, selections),
+    const pendingRequests = useRecords(stores.applyRequests).filter((other) =>
+        isBlockingRequest(other, computerId, selections),
     );
     const [requestId, setRequestId] = useState(
         () => pendingRequests.find((other) => hasSameSelections(other, selections))?.requestId,

@@ -36,11 +36,16 @@ interface OpenRequest {
     isResultLost: boolean;
 }
 
-export function includesAnyScreen(request: ApplyRequest, computerId: string, selections: Selection[]): boolean {
+function includesAnyScreen(request: ApplyRequest, computerId: string, selections: Selection[]): boolean {
     return (
         request.computerId === computerId &&
         request.selections.some(({ screenId }) => selections.some((selection) => selection.screenId === screenId))
     );
+}
+
+/** A screen takes one request at a time, so a pending `request` blocks any `selections` that share a screen with it. */
+export function isBlockingRequest(request: ApplyRequest, computerId: string, selections: Selection[]): boolean {
+    return request.state === "pending" && includesAnyScreen(request, computerId, selections);
 }
 
 function createMessage({ requestId, kind, selections }: ApplyRequest): AppMessage {
@@ -125,9 +130,8 @@ export function createApplyService(
     return {
         apply({ computerId, kind, selections, presetName }) {
             const requests = getRecords(stores.applyRequests);
-            const overlappingRequests = requests.filter((other) => includesAnyScreen(other, computerId, selections));
             if (!isComputerOnline(stores, computerId)) return null;
-            if (overlappingRequests.some(({ state }) => state === "pending")) return null;
+            if (requests.some((other) => isBlockingRequest(other, computerId, selections))) return null;
 
             const previousSelections = (findCachedScreens(stores, computerId)?.screens ?? [])
                 .filter((screen) =>
@@ -152,7 +156,7 @@ export function createApplyService(
             openRequests.set(request.requestId, open);
             void connections.send(computerId, createMessage(request));
             setRecords(stores.applyRequests, [
-                ...requests.filter((other) => !overlappingRequests.includes(other)),
+                ...requests.filter((other) => !includesAnyScreen(other, computerId, selections)),
                 request,
             ]);
             return request.requestId;

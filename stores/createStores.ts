@@ -21,6 +21,7 @@ import {
 } from "@/domain/records";
 import type { KeyValueStorage } from "@/types/adapters";
 
+import { selectAppSettings } from "./appSettings";
 import {
     createPersistedRecordStore,
     createRecordStore,
@@ -103,7 +104,7 @@ export function createStores(storage: KeyValueStorage): Stores {
         screenCache: addPersistedStore("screenCache", cachedScreensSchema, {
             isCache: true,
             serializeRecords: (entries) =>
-                serializeScreenCache(entries, getRecords(appSettings)[0]?.usedComputerIds ?? []),
+                serializeScreenCache(entries, selectAppSettings(getRecords(appSettings)).usedComputerIds),
         }),
 
         connections: createRecordStore(),

@@ -8,7 +8,7 @@ import { formatModeSummary, formatSize } from "@/domain/modeText";
 import type { ScreenView } from "@/domain/screenView";
 import { useConnection } from "@/hooks/useComputer";
 import { useRecord } from "@/hooks/useRecords";
-import { includesAnyScreen } from "@/services/applyService";
+import { isBlockingRequest } from "@/services/applyService";
 
 /** Applies `mode` in one tap and without a preview, because the monitor may be showing nothing. */
 export function BackToModeButton({ screen, mode }: { screen: ScreenView; mode: DisplayMode }): ReactNode {
@@ -16,9 +16,8 @@ export function BackToModeButton({ screen, mode }: { screen: ScreenView; mode: D
     const { computerId } = screen;
     const isOnline = useConnection(computerId).status === "online";
     const selections = [{ screenId: screen.id, modeId: mode.id }];
-    const pendingRequest = useRecord(
-        stores.applyRequests,
-        (request) => request.state === "pending" && includesAnyScreen(request, computerId, selections),
+    const pendingRequest = useRecord(stores.applyRequests, (request) =>
+        isBlockingRequest(request, computerId, selections),
     );
     const isSameSize = formatSize(mode) === formatSize(screen.currentMode);
     const label = `Back to ${isSameSize ? formatModeSummary(mode, screen.modes) : formatSize(mode)}`;

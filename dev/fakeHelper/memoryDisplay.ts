@@ -1,6 +1,7 @@
-import { resizeRectangles } from "@rezmote/protocol";
 import type { Screen, Selection } from "@rezmote/protocol";
 
+import { findMode } from "../../domain/screenView";
+import { projectScreens } from "../../domain/selections";
 import { type DisplayController, DisplayError } from "../../helper/display/types";
 
 /** What a test or developer can do to the fake computer's screens. */
@@ -18,21 +19,12 @@ export interface DisplayControls {
 }
 
 function switchModes(screens: Screen[], selections: Selection[]): Screen[] {
-    const modesByScreenId = new Map(
-        selections.map(({ screenId, modeId }) => {
-            const screen = screens.find(({ id }) => id === screenId);
-            if (!screen) throw new DisplayError("Screen not connected");
-            const mode = screen.modes.find(({ id }) => id === modeId);
-            if (!mode) throw new DisplayError("Mode not available");
-            return [screenId, mode];
-        }),
-    );
-    const rectangles = screens.map(({ id, origin: [x, y], size: [width, height] }) => ({ id, x, y, width, height }));
-    return resizeRectangles(rectangles, modesByScreenId).map(({ id, x, y, width, height }, index) => {
-        const screen = screens[index]!;
-        const currentModeId = modesByScreenId.get(id)?.id ?? screen.currentModeId;
-        return { ...screen, currentModeId, origin: [x, y], size: [width, height] };
-    });
+    for (const { screenId, modeId } of selections) {
+        const screen = screens.find(({ id }) => id === screenId);
+        if (!screen) throw new DisplayError("Screen not connected");
+        if (!findMode(screen, modeId)) throw new DisplayError("Mode not available");
+    }
+    return projectScreens(screens, selections);
 }
 
 export function createMemoryDisplay(initialScreens: Screen[]): {
